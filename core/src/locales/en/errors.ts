@@ -1,0 +1,2 @@
+export const errors = {};
+export const fieldErrors = {};
