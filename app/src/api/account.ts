@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { currentLanguage } from '../i18n/i18n';
+import { send, sendWith } from './client';
+import { useApiQuery } from './queries';
+import { dinerSession, ownerSession, useDiner } from './sessions';
+
+/** Signs out here at once, even offline, and tells the server if it can. */
+export function signOut(): void {
+  void sendWith(dinerSession.get()?.token, (api) => api.POST('/auth/logout'));
+  dinerSession.set(null);
+}
+
+/** Closes the open kitchen and forgets this device, here at once and on the server if it can. */
+export function closeKitchen(): void {
+  const session = ownerSession.get();
+  if (!session) return;
+  void sendWith(session.deviceToken ?? session.token, (api) => api.POST('/kitchens/manage/logout'));
+  ownerSession.set(null);
+}
+
+/** Keeps the reviewer flag true on this device, and the language of messages true on the server. */
+export function useAccountSync(): void {
+  useTranslation();
+  const language = currentLanguage();
+  const userId = useDiner()?.id;
+  const me = useApiQuery({
+    key: ['diner', 'me'],
+    enabled: userId !== undefined,
+    call: (api) => api.GET('/me'),
+  }).data;
+
+  useEffect(() => {
+    const session = dinerSession.get();
+    if (me && session?.user.id === me.id && session.user.isReviewer !== me.isReviewer) {
+      dinerSession.set({ ...session, user: me });
+    }
+  }, [me]);
+
+  useEffect(() => {
+    if (userId) void send('diner', (api) => api.PATCH('/me', { body: { language } }));
+  }, [userId, language]);
+}

@@ -1,0 +1,25 @@
+import type { Answer } from './answers';
+import { useApiQuery, type ApiQuery } from './queries';
+
+export type Area = Answer<'/areas'>['areas'][number];
+export type KitchenSummary = Answer<'/kitchens'>['kitchens'][number];
+export type Kitchen = Answer<'/kitchens/{id}'>;
+
+/** The active areas. */
+export const useAreas = (): ApiQuery<Answer<'/areas'>> =>
+  useApiQuery({ key: ['public', 'areas'], stored: true, call: (api) => api.GET('/areas') });
+
+/** Every listed kitchen. Filters, search and sorting happen on the device. */
+export const useKitchens = (): ApiQuery<Answer<'/kitchens'>> =>
+  useApiQuery({ key: ['browse', 'kitchens'], stored: true, call: (api) => api.GET('/kitchens') });
+
+export const useKitchen = (id: string): ApiQuery<Kitchen> =>
+  useApiQuery({
+    key: ['public', 'kitchen', id],
+    stored: true,
+    call: (api) => api.GET('/kitchens/{id}', { params: { path: { id } } }),
+  });
+
+/** The names of those of `areas` that have one of these ids. */
+export const areaNames = (areas: readonly Area[] | undefined, ids: readonly string[]): string[] =>
+  (areas ?? []).filter((area) => ids.includes(area.id)).map((area) => area.name);

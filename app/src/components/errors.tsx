@@ -1,0 +1,26 @@
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../api/api-error';
+import { Notice } from '../ui/notice';
+import { showToast } from '../ui/toast';
+
+/** Any failure in the person's language. A refused field says more than its error's code. */
+export function errorText(error: unknown): string {
+  if (!(error instanceof ApiError)) return t('common.crashTitle');
+  if (error.code === 'unreachable') return t('common.unreachable');
+  const [fault] = Object.values(error.fields);
+  return fault && error.code === 'invalid_input'
+    ? t(`fieldErrors.${fault}`)
+    : t(`errors.${error.code}`);
+}
+
+/** For the `onError` of a one-tap write. */
+export function toastError(error: unknown): void {
+  showToast(errorText(error));
+}
+
+export function ErrorNotice({ error }: { error: unknown }): ReactNode {
+  useTranslation();
+  return error ? <Notice tone="danger" message={errorText(error)} /> : null;
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatRupees } from '../i18n/format';
+import { Text } from '../ui/text';
+import type { Preset } from '../ui/theme';
+
+interface Props {
+  amount: number;
+  /** It is the lowest of several. */
+  from?: boolean;
+  preset?: Preset;
+}
+
+/** A monthly price: bold rupees among quiet words. */
+export function Price({ amount, from, preset = 'name' }: Props): ReactNode {
+  const { t } = useTranslation();
+  const price = formatRupees(amount);
+  const [before, after] = t(from ? 'common.fromPerMonth' : 'common.perMonth', { price }).split(
+    price,
+  );
+  return (
+    <Text preset="small" color="muted">
+      {before}
+      <Text preset={preset}>{price}</Text>
+      {after}
+    </Text>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/button';
+import { showToast } from '../ui/toast';
+import { errorText } from './errors';
+
+/** The server sends nothing for a second request within this time. */
+const waitMs = 60_000;
+
+interface Props {
+  onResend: () => Promise<unknown>;
+  describeError?: (error: unknown) => string;
+}
+
+/** Mount it when an SMS code has just been sent. It counts down to when another can be. */
+export function ResendButton({ onResend, describeError = errorText }: Props): ReactNode {
+  const { t } = useTranslation();
+  // By the clock, since timers stop while the person is reading the SMS in another app.
+  const [now, setNow] = useState(Date.now);
+  const [sentAt, setSentAt] = useState(now);
+  const [busy, setBusy] = useState(false);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  const seconds = Math.ceil(Math.min(waitMs, sentAt + waitMs - now) / 1000);
+
+  async function resend() {
+    setBusy(true);
+    try {
+      await onResend();
+      setSentAt(Date.now());
+      showToast(t('account.resent'));
+    } catch (error) {
+      showToast(describeError(error));
+    }
+    setBusy(false);
+  }
+
+  return (
+    <Button
+      variant="quiet"
+      compact
+      label={seconds > 0 ? t('account.resendIn', { seconds }) : t('account.resend')}
+      disabled={seconds > 0}
+      busy={busy}
+      onPress={() => void resend()}
+    />
+  );
+}

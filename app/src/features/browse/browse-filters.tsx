@@ -1,0 +1,65 @@
+import { diets } from '@tiffin/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { Area } from '../../api/kitchens';
+import { DietShape } from '../../components/diet-mark';
+import { Chip } from '../../ui/chip';
+import { Row, Stack } from '../../ui/layout';
+import { Segmented } from '../../ui/segmented';
+import { size } from '../../ui/theme';
+import { browseChoices, type BrowseChoices } from './browse-choices';
+
+export function BrowseFilters({
+  areas,
+  choices,
+}: {
+  areas: readonly Area[];
+  choices: BrowseChoices;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { areaIds } = choices;
+  const choose = (change: Partial<BrowseChoices>) => browseChoices.set({ ...choices, ...change });
+  const toggle = (id: string) =>
+    choose({
+      areaIds: areaIds.includes(id) ? areaIds.filter((other) => other !== id) : [...areaIds, id],
+    });
+  return (
+    <Stack gap={4}>
+      <Segmented
+        label={t('browse.diet')}
+        value={choices.diet}
+        onChange={(diet) => choose({ diet })}
+        options={[
+          { value: undefined, label: t('browse.all') },
+          ...diets.map((diet) => ({
+            value: diet,
+            label: t(`common.diet.${diet}`),
+            mark: <DietShape diet={diet} />,
+          })),
+        ]}
+      />
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        style={{ marginHorizontal: -size.gutter }}
+      >
+        <Row role="group" aria-label={t('browse.areas')} style={{ paddingHorizontal: size.gutter }}>
+          <Chip
+            label={t('browse.all')}
+            selected={areaIds.length === 0}
+            onPress={() => choose({ areaIds: [] })}
+          />
+          {areas.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              selected={areaIds.includes(id)}
+              onPress={() => toggle(id)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import { languages, loadLocale, type Language, type Locale } from '@tiffin/core/locales/languages';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as v from 'valibot';
+import { declareLanguage, deviceLanguages } from '../platform/locale';
+import { createSavedStore } from '../platform/store';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Locale };
+  }
+}
+
+const languageSchema = v.picklist(languages);
+
+/** The language that the person chose, or null to follow the device. */
+export const chosenLanguage = createSavedStore({
+  key: 'language',
+  schema: v.nullable(languageSchema),
+  initial: null,
+});
+
+const deviceLanguage = (): Language =>
+  deviceLanguages().find((code) => v.is(languageSchema, code)) ?? 'en';
+
+export const currentLanguage = (): Language =>
+  languages.find((code) => code === i18next.language) ?? 'en';
+
+async function show(language: Language) {
+  i18next.addResourceBundle(language, 'translation', await loadLocale(language));
+  await i18next.changeLanguage(language);
+  declareLanguage(language);
+}
+
+export async function startI18n(): Promise<void> {
+  // React escapes what it draws, and every catalogue has every key.
+  await i18next
+    .use(initReactI18next)
+    .init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
+  await chosenLanguage.loaded;
+  await show(chosenLanguage.get() ?? deviceLanguage()).catch(() => show('en'));
+}
+
+/** Rejects, and changes nothing, if the catalogue cannot be fetched. */
+export async function chooseLanguage(language: Language | null): Promise<void> {
+  await show(language ?? deviceLanguage());
+  chosenLanguage.set(language);
+}

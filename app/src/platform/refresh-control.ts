@@ -1,0 +1,4 @@
+export { RefreshControl } from 'react-native';
+
+/** A mouse cannot pull, so the web also shows a button. */
+export const needsRefreshButton: boolean = false;

@@ -1,0 +1,75 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { CountBadge } from './badge';
+import { Row } from './layout';
+import { Tappable } from './tappable';
+import { Text } from './text';
+import { size, useTheme } from './theme';
+
+interface Props<T extends string> {
+  /** What a screen reader calls the group. */
+  label: string;
+  tabs: readonly { value: T; label: string; count?: number }[];
+  value: T;
+  onChange: (value: T) => void;
+}
+
+/** The sections of one screen. Give it to Screen as `toolbar`. */
+export function SectionTabs<T extends string>({
+  label,
+  tabs,
+  value,
+  onChange,
+}: Props<T>): ReactNode {
+  const { colors } = useTheme();
+  const scroller = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const offset = offsets[value] ?? 0;
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: Math.max(0, offset - 96), animated: false });
+  }, [offset]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={[styles.bar, { borderColor: colors.line }]}
+    >
+      <Row role="tablist" aria-label={label} gap={0} style={{ paddingHorizontal: 4 }}>
+        {tabs.map((tab) => {
+          const chosen = tab.value === value;
+          return (
+            <Tappable
+              key={tab.value}
+              role="tab"
+              aria-selected={chosen}
+              onPress={() => onChange(tab.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets((known) => ({ ...known, [tab.value]: layout.x }))
+              }
+              style={[styles.tab, { borderColor: chosen ? colors.accent : 'transparent' }]}
+            >
+              <Text preset="label" color={chosen ? 'accent' : 'muted'} bold>
+                {tab.label}
+              </Text>
+              <CountBadge count={tab.count ?? 0} />
+            </Tappable>
+          );
+        })}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, marginHorizontal: -size.gutter, borderBottomWidth: 1 },
+  tab: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderBottomWidth: 3,
+  },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type DimensionValue } from 'react-native';
+import { Card } from './card';
+import { Row, Stack } from './layout';
+import { useTheme } from './theme';
+
+/** The outline of cards to come. It is still, so there is no motion to reduce. */
+export function Skeleton({ cards = 3 }: { cards?: number }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const block = (width: DimensionValue, height: number) => (
+    <View style={{ width, height, borderRadius: 8, backgroundColor: colors.sunken }} />
+  );
+  return (
+    <Stack accessible role="progressbar" aria-label={t('common.loading')}>
+      {Array.from({ length: cards }, (_, index) => (
+        <Card key={index}>
+          <Row gap={12}>
+            {block(72, 72)}
+            <Stack gap={10} grow>
+              {block('75%', 16)}
+              {block('50%', 12)}
+              {block('35%', 12)}
+            </Stack>
+          </Row>
+        </Card>
+      ))}
+    </Stack>
+  );
+}
