@@ -32,7 +32,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid var(--accent);
         outline-offset: 1px;
       }

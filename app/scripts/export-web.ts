@@ -27,6 +27,19 @@ function runExpo(folder: string) {
   });
 }
 
+/**
+ * Expo loads the code that on-demand screens share before the first screen, which needs none of
+ * it. This leaves only its address, for src/platform/shared-code.web.ts.
+ */
+async function deferSharedCode(page: string) {
+  const tag = /<script src="([^"]*\/__common-\w+\.js)" defer><\/script>/;
+  const html = await readFile(page, 'utf8');
+  const address = tag.exec(html)?.[1];
+  if (!address) throw new Error(`Expo's shared script is not in ${page}`);
+  const meta = `<meta name="shared-code" content="${address}" />`;
+  await writeFile(page, html.replace(tag, '').replace('</head>', `${meta}</head>`));
+}
+
 async function precompress(folder: string) {
   const names = await readdir(folder, { recursive: true });
   const texts = names.filter((name) => /\.(js|svg|webmanifest)$/.test(name));
@@ -47,6 +60,7 @@ async function exportWeb(outDir: string) {
   try {
     runExpo(folder);
     await rm(path.join(folder, 'metadata.json'));
+    await deferSharedCode(path.join(folder, 'index.html'));
     await writeServiceWorker(folder);
     await precompress(folder);
     await rm(path.join(outDir, '_expo'), { recursive: true, force: true });

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { languages } from '@tiffin/core/locales/languages';
 import { generateSW } from 'workbox-build';
@@ -6,6 +8,18 @@ import { generateSW } from 'workbox-build';
 const pages =
   /^\/((kitchen|my-plan|my-kitchen|list|manage|reviewer|sign-in|language|privacy)(\/[^?]*)?)?(\?.*)?$/;
 
+const scripts = '_expo/static/js/web';
+
+/** Has a new build fetch its own copy of each language that was stored for the last one. */
+const languageKeeper = (files: string[]) => `addEventListener('install', (event) => event.waitUntil(
+  caches.open('languages').then(async (cache) => {
+    const stored = (await cache.keys()).map(({ url }) => new URL(url).pathname);
+    const stem = (file) => file.replace(/\\w+\\.js$/, '');
+    await cache.addAll(${JSON.stringify(files)}.filter((file) => stored.some((old) => stem(old) === stem(file))));
+    for (const old of stored.slice(0, -8)) await cache.delete(old);
+  })
+));`;
+
 /**
  * Stores every screen, so that any of them opens offline. A new deployment waits until a page asks
  * for it (see src/platform/offline-copy.web.ts), so an open page keeps the files of its own build.
@@ -13,11 +27,19 @@ const pages =
 export async function writeServiceWorker(folder: string): Promise<void> {
   // English is the last resort. Another language is stored once it has been used.
   const others = languages.filter((language): boolean => language !== 'en');
+  const files = (await readdir(path.join(folder, scripts)))
+    .filter((name) => others.some((language: string) => name.startsWith(`${language}-`)))
+    .map((name) => `${scripts}/${name}`);
+  const keeper = languageKeeper(files.map((file) => `/${file}`));
+  const keeperFile = `${scripts}/keep-languages-${createHash('md5').update(keeper).digest('hex')}.js`;
+  await writeFile(path.join(folder, keeperFile), keeper);
+
   await generateSW({
+    importScripts: [keeperFile],
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['index.html', 'icon.svg', '_expo/**/*.js'],
-    globIgnores: others.map((language) => `_expo/**/${language}-*.js`),
+    globIgnores: [...files, keeperFile],
     dontCacheBustURLsMatching: /^_expo\//,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [pages],
@@ -25,7 +47,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
       {
         urlPattern: /\/_expo\/static\//,
         handler: 'CacheFirst',
-        options: { cacheName: 'languages', expiration: { maxEntries: 8 } },
+        options: { cacheName: 'languages' },
       },
     ],
     clientsClaim: true,

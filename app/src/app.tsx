@@ -8,14 +8,15 @@ import { startApi } from './api/start';
 import { startI18n } from './i18n/i18n';
 import { CrashBoundary } from './navigation/crash-boundary';
 import { Navigation } from './navigation/navigation';
+import { OfflineCopy } from './navigation/offline-copy';
 import { landOn } from './platform/landing';
-import { keepOfflineCopy } from './platform/offline-copy';
+import { adoptNewBuild } from './platform/offline-copy';
 import { ThemeProvider } from './ui/theme';
 
 async function start() {
+  adoptNewBuild();
   await Promise.all([startI18n(), startApi()]);
   if (ownerSession.get()) landOn('/my-kitchen');
-  keepOfflineCopy();
 }
 
 const started = start();
@@ -32,6 +33,7 @@ export function App(): ReactNode {
           <CrashBoundary>
             <Navigation />
           </CrashBoundary>
+          <OfflineCopy />
         </QueryClientProvider>
       </ThemeProvider>
     </SafeAreaProvider>

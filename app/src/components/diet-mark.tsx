@@ -2,7 +2,7 @@ import type { Diet } from '@tiffin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '../platform/svg';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';

@@ -29,6 +29,8 @@ export interface Route<Name extends string = keyof Screens> {
   access?: 'diner' | 'owner' | 'reviewer';
   /** Fetches the screen's code when it is first opened. */
   load: () => Promise<ComponentType>;
+  /** Its code is imported outright, so it waits for no other. */
+  inFirstVisit?: boolean;
 }
 
 export interface TabRoute extends Route<keyof Tabs> {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '../api/query-client';
 import type { Route } from '../components/routes';
 import { restartApp } from '../platform/restart';
+import { loadSharedCode } from '../platform/shared-code';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 import { Skeleton } from '../ui/skeleton';
@@ -18,7 +19,10 @@ export function RouteScreen({ route }: { route: Route<string> }): ReactNode {
   // Not React.lazy, which never tries again after a failure and holds its fallback for 300 ms.
   const code = useQuery({
     queryKey: ['code', route.name],
-    queryFn: route.load,
+    async queryFn() {
+      if (!route.inFirstVisit) await loadSharedCode();
+      return route.load();
+    },
     enabled: holder !== undefined,
     staleTime: Infinity,
     gcTime: Infinity,

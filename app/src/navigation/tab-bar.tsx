@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 60,
+    flexBasis: 0,
     alignItems: 'center',
     gap: 2,
     paddingTop: 8,

@@ -2,17 +2,18 @@ type Shape = readonly [path: string, fill?: 'surface' | 'accent' | 'pendingTint'
 
 const disc = (x: number, y: number, r: number) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
-const tin = (top: number) => `M27 ${top}h42v11a5 5 0 0 1-5 5H32a5 5 0 0 1-5-5z`;
+const tin = (top: number) => `M22 ${top}h52v3l-3 1v7a5 5 0 0 1-5 5H30a5 5 0 0 1-5-5v-7l-3-1z`;
 
 /** Pictures on a grid of 96, back to front. The app icon is drawn from `tiffin` too. */
 export const drawings = {
   tiffin: [
-    ['M21 74V34c0-7 5-11 12-11h30c7 0 12 4 12 11v40M38 23v-4a7 7 0 0 1 7-7h6a7 7 0 0 1 7 7v4'],
-    ['M29 36c3-5 10-7 19-7s16 2 19 7z', 'accent'],
-    [tin(36), 'surface'],
-    [tin(52), 'pendingTint'],
-    [tin(68), 'surface'],
-    ['M21 42h6m42 0h6M21 58h6m42 0h6M21 74h6m42 0h6M34 42v4m0 12v4m0 12v4'],
+    ['M25 80h-8V29l13-15h36l13 15v51h-8M17 48h8m46 0h8M17 64h8m46 0h8'],
+    ['M38 11h20a3 3 0 0 1 0 6H38a3 3 0 0 1 0-6z', 'accent'],
+    ['M27 38c4-4 11-6 18-6v-4h6v4c7 0 14 2 18 6z', 'accent'],
+    [tin(38), 'surface'],
+    [tin(54), 'pendingTint'],
+    [tin(70), 'surface'],
+    ['M25 42h46M25 58h46M25 74h46'],
   ],
   plate: [
     [disc(48, 48, 36), 'surface'],

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from '../platform/svg';
 import { iconPaths, type IconName } from './icon-paths';
 import { tones, useTheme, type Color, type Tone } from './theme';
 

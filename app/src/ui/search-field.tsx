@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './button';
 import { TextField } from './text-field';
+import { useTheme } from './theme';
 
 interface Props {
   label: string;
@@ -12,11 +13,12 @@ interface Props {
 
 export function SearchField({ label, value, onChangeText }: Props): ReactNode {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
   return (
     <TextField
       label={label}
       hideLabel
-      placeholder={label}
+      placeholder={largeText ? t('common.search') : label}
       icon="search"
       inputMode="search"
       enterKeyHint="search"

@@ -13,6 +13,7 @@ import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 import { size, useTheme } from './theme';
+import { ToastOutlet } from './toast';
 
 interface Props {
   title: string;
@@ -64,6 +65,7 @@ export function Sheet({ title, open = true, onClose, footer, children }: Props):
             { backgroundColor: colors.surface, paddingBottom: insets.bottom },
           ]}
         >
+          <ToastOutlet />
           <Row align="flex-start" style={styles.header}>
             <Text
               preset="section"

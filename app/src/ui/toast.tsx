@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { announce } from '../platform/accessibility';
 import { createStore, useStore } from '../platform/store';
@@ -14,16 +14,24 @@ interface Toast {
 
 const current = createStore<Toast | undefined>(undefined);
 
+const outlets = createStore<string[]>([]);
+
 /** Shows and announces a short message, with an action such as Undo. It replaces the last one. */
 export function showToast(message: string, action?: Toast['action']): void {
   current.set({ message, action });
   announce(message);
 }
 
-/** Floats the toast above whatever follows it. Screen places it over its footer. */
+/** Floats the toast above whatever follows it. Screen and Sheet each have one; the newest draws. */
 export function ToastOutlet(): ReactNode {
   const { colors } = useTheme();
-  const toast = useStore(current);
+  const id = useId();
+  useEffect(() => {
+    outlets.set([...outlets.get(), id]);
+    return () => outlets.set(outlets.get().filter((other) => other !== id));
+  }, [id]);
+  const latest = useStore(current);
+  const toast = useStore(outlets).at(-1) === id ? latest : undefined;
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => current.set(undefined), toast.action ? 10_000 : 4_000);
@@ -33,7 +41,7 @@ export function ToastOutlet(): ReactNode {
 
   const { message, action } = toast;
   return (
-    <View style={column}>
+    <View style={[column, { zIndex: 1 }]}>
       <Row
         wrap
         gap={0}

@@ -19,7 +19,6 @@ import { Button, IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
-import { Notice } from '../../ui/notice';
 import { SearchField } from '../../ui/search-field';
 import { Text } from '../../ui/text';
 import { browseChoices } from './browse-choices';
@@ -59,7 +58,7 @@ export function BrowseScreen(): ReactNode {
   return (
     <QueryList
       title={t('common.appName')}
-      subtitle={t('browse.tagline')}
+      subtitle={t(demo ? 'browse.demoTagline' : 'browse.tagline')}
       actions={
         <IconButton
           icon="globe"
@@ -92,7 +91,6 @@ export function BrowseScreen(): ReactNode {
               />
             </Row>
           )}
-          {demo && <Notice tone="accent" message={t('browse.demo')} />}
         </>
       }
       empty={

@@ -11,6 +11,7 @@ export const browseTab: TabRoute = {
   name: 'Browse',
   path: '',
   load: () => Promise.resolve(BrowseScreen),
+  inFirstVisit: true,
 };
 
 export const browseScreens: Route[] = [

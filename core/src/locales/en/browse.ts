@@ -1,5 +1,6 @@
 export const browse = {
   tagline: 'Home-cooked meals, by the month',
+  demoTagline: 'This is a demo. No SMS is sent.',
   demo: 'This is a demo. No SMS is sent, and the code is always 123456.',
   search: 'Search kitchen or dish',
   diet: 'Diet',
@@ -36,7 +37,7 @@ export const browse = {
   shareText: '{{name}}: home-cooked meals from {{price}} a month. See the week’s menu: {{link}}',
 
   report: 'Report this kitchen',
-  reportReason: 'What is wrong?',
+  reportReason: 'Reason',
   reportNote: 'Tell us more (optional)',
   reportHint: 'A reviewer reads this. The kitchen does not see who sent it.',
   reportSend: 'Send report',

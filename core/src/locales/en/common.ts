@@ -24,6 +24,7 @@ export const common = {
   copy: 'Copy',
   copied: 'Copied',
   copyFailed: 'Could not copy. Select the text and copy it yourself.',
+  search: 'Search',
   clearSearch: 'Clear search',
   showMore: 'Show more',
   loading: 'Loading',
