@@ -4,7 +4,7 @@ const project = (name) => ({
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // These ship as ES modules only, which jest 29 cannot load untransformed.
   transformIgnorePatterns: [
-    'node_modules/(?!(cookie|content-disposition|kysely|p-limit|yocto-queue|jose)/)',
+    'node_modules/(?!(cookie|content-disposition|kysely|p-limit|yocto-queue|jose|uuid)/)',
   ],
 });
 

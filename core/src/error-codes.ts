@@ -19,6 +19,7 @@ export type ErrorCode =
   | 'duplicate_regular'
   | 'too_many_regulars'
   | 'too_large'
+  | 'too_many_rows'
   | 'too_many_attempts'
   | 'too_many_listings'
   | 'rate_limited'

@@ -2,6 +2,7 @@ import { account } from './en/account';
 import { browse } from './en/browse';
 import { common } from './en/common';
 import { cook } from './en/cook';
+import { csv } from './en/csv';
 import { errors, fieldErrors } from './en/errors';
 import { listing } from './en/listing';
 import { plan } from './en/plan';
@@ -19,4 +20,5 @@ export const en = {
   errors,
   fieldErrors,
   sms,
+  csv,
 };

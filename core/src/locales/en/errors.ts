@@ -20,6 +20,7 @@ export const errors = {
   duplicate_regular: 'This person is already on your list.',
   too_many_regulars: 'A kitchen can have up to 2,000 regulars.',
   too_large: 'That is too much to send at once.',
+  too_many_rows: 'Paste up to 1,000 rows at a time.',
   too_many_attempts: 'Try again later.',
   too_many_listings: 'This number has sent 3 listings today. Try again tomorrow.',
   rate_limited: 'Too many tries for now. Wait a while and try again.',

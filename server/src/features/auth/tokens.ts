@@ -1,0 +1,61 @@
+import { createSigner, createVerifier } from 'fast-jwt';
+import { createPublicKey, type JsonWebKey } from 'node:crypto';
+import { perContext, type Context } from '../../context';
+import { fingerprint, publicKeyPem } from '../../keys';
+
+/** The issuer of every token, and the audience of those that open this app. */
+export const ownApp = 'home-tiffin';
+
+interface Claims {
+  type: 'session' | 'manage' | 'device' | 'phone';
+  aud: string;
+  /** A user's id, a kitchen's id, or a phone, by `type`. */
+  sub: string;
+  /** The row that keeps the token alive. */
+  sid?: string;
+  phone?: string;
+}
+
+const jwt = perContext(({ keys }) => ({
+  sign: createSigner({
+    key: keys.signingKey,
+    algorithm: 'ES256',
+    iss: ownApp,
+    kid: fingerprint(keys),
+  }),
+  verify: createVerifier({
+    key: publicKeyPem(keys),
+    algorithms: ['ES256'],
+    allowedIss: ownApp,
+    requiredClaims: ['iss', 'aud', 'sub', 'exp', 'type'],
+    // The library reads the system clock, so `readToken` checks expiry against ours.
+    ignoreExpiration: true,
+    cache: 10_000,
+  }),
+}));
+
+const seconds = (ms: number): number => Math.floor(ms / 1000);
+
+export const signToken = (ctx: Context, claims: Claims, expiresAt: number): string =>
+  jwt(ctx).sign({ ...claims, iat: seconds(ctx.now()), exp: seconds(expiresAt) });
+
+/** The claims of a token that is ours and has not expired. */
+export function readToken(ctx: Context, token: string): Claims | undefined {
+  try {
+    const claims = jwt(ctx).verify(token) as Claims & { exp: number };
+    return claims.exp > seconds(ctx.now()) ? claims : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export const publicKeySet = ({ keys }: Context): { keys: JsonWebKey[] } => ({
+  keys: [
+    {
+      ...createPublicKey(keys.signingKey).export({ format: 'jwk' }),
+      kid: fingerprint(keys),
+      alg: 'ES256',
+      use: 'sig',
+    },
+  ],
+});

@@ -1,0 +1,27 @@
+import { LRUCache } from 'lru-cache';
+import { perContext, type Context } from '../../context';
+import { catalogueEdition } from './version';
+
+type Remember<T> = (ctx: Context, key: string, build: () => Promise<T>) => Promise<T>;
+
+/** Keeps up to `maxSize` of built values until the catalogue or the date changes. */
+export function catalogueCache<T extends object>(
+  maxSize: number,
+  sizeOf: (value: T) => number,
+): Remember<T> {
+  const empty = (): LRUCache<string, T, () => Promise<T>> =>
+    new LRUCache({
+      maxSize,
+      sizeCalculation: sizeOf,
+      ignoreFetchAbort: true,
+      fetchMethod: (_key, _stale, { context: build }) => build(),
+    });
+  const stateOf = perContext(() => ({ edition: '', values: empty() }));
+
+  return async (ctx, key, build) => {
+    const edition = await catalogueEdition(ctx);
+    const state = stateOf(ctx);
+    if (state.edition !== edition) Object.assign(state, { edition, values: empty() });
+    return state.values.get(key) ?? state.values.forceFetch(key, { context: build });
+  };
+}

@@ -1,0 +1,78 @@
+import { dayOf, lowestPrice, matchesFilter, type KitchenFilter } from '@tiffin/core';
+import { today, type Context } from '../../context';
+import type { Db } from '../../db/database';
+import { StoredJson } from '../../http/answers';
+import { notFound } from '../../refusal';
+import { activeAreas } from '../areas/areas';
+import { cutoffsOf } from '../listings/kitchens';
+import { activeAreaIds, listingColumns, toListing } from '../listings/revisions';
+import { catalogueCache } from './cache';
+import { isListed } from './listed';
+import type { Card, KitchenDetail } from './wire';
+
+const liveKitchens = (db: Db) =>
+  db
+    .selectFrom('kitchens')
+    .innerJoin('revisions', 'revisions.id', 'kitchens.liveRevisionId')
+    .select(['kitchens.id', 'full', ...listingColumns, activeAreaIds]);
+
+/** The live listing with its active areas, if the kitchen passes `visible`. */
+export async function liveKitchen(db: Db, id: string, visible = isListed): Promise<KitchenDetail> {
+  const row = await liveKitchens(db)
+    .select(['cutoffs', 'verifiedPhone'])
+    .where('kitchens.id', '=', id)
+    .where(visible)
+    .executeTakeFirst();
+  if (!row) throw notFound();
+  return {
+    id,
+    ...toListing(row),
+    full: row.full === 1,
+    phoneVerified: row.verifiedPhone === row.contactPhone,
+    cutoffs: cutoffsOf(row),
+  };
+}
+
+const rememberCards = catalogueCache<Card[]>(1, () => 1);
+
+export const listedCards = (ctx: Context): Promise<Card[]> =>
+  rememberCards(ctx, 'all', async () => {
+    const day = dayOf(today(ctx));
+    const rows = await liveKitchens(ctx.db).where(isListed).orderBy('kitchens.id').execute();
+    return rows.map((row) => {
+      const { name, diet, areaIds, menu, ...prices } = toListing(row);
+      const dishes = Object.fromEntries(
+        menu.filter((entry) => entry.day === day).map(({ meal, text }) => [meal, text]),
+      );
+      return {
+        id: row.id,
+        name,
+        diet,
+        areaIds,
+        lowestPrice: lowestPrice(prices),
+        full: row.full === 1,
+        dishes,
+      };
+    });
+  });
+
+// The extra kilobyte stands for the entry itself, so that small answers cannot pile up unseen.
+const rememberJson = catalogueCache<StoredJson>(24 * 2 ** 20, (json) => json.bytes.length + 1024);
+
+const publicAnswer = (
+  ctx: Context,
+  key: string,
+  build: () => Promise<unknown>,
+): Promise<StoredJson> => rememberJson(ctx, key, async () => new StoredJson(await build()));
+
+export const browseAnswer = (ctx: Context, filter: KitchenFilter): Promise<StoredJson> =>
+  publicAnswer(ctx, `browse ${filter.diet ?? ''} ${filter.areaIds.join()}`, async () => ({
+    date: today(ctx),
+    kitchens: (await listedCards(ctx)).filter((card) => matchesFilter(card, filter)),
+  }));
+
+export const kitchenAnswer = (ctx: Context, id: string): Promise<StoredJson> =>
+  publicAnswer(ctx, `kitchen ${id}`, () => liveKitchen(ctx.db, id));
+
+export const areasAnswer = (ctx: Context): Promise<StoredJson> =>
+  publicAnswer(ctx, 'areas', async () => ({ areas: await activeAreas(ctx.db) }));

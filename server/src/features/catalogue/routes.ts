@@ -1,0 +1,45 @@
+import { diets, idField, limits } from '@tiffin/core';
+import * as v from 'valibot';
+import { route } from '../../http/route';
+import { named, text } from '../../http/wire';
+import { areasAnswer, browseAnswer, kitchenAnswer } from './catalogue';
+import { cards, kitchenDetail } from './wire';
+
+const blank = v.literal('');
+const area = v.union([idField, blank]);
+
+export const catalogueRoutes = [
+  route(
+    'GET /areas',
+    {
+      summary: 'The areas that are served',
+      access: 'anyone',
+      answer: v.object({ areas: v.array(named('Area', v.object({ id: text, name: text }))) }),
+    },
+    areasAnswer,
+  ),
+  route(
+    'GET /kitchens',
+    {
+      summary: 'Listed kitchens that serve any of the areas',
+      access: 'anyone',
+      query: v.object({
+        area: v.optional(
+          v.union([area, v.pipe(v.array(area), v.maxLength(limits.areasPerKitchen, 'too_long'))]),
+        ),
+        diet: v.optional(v.union([v.picklist(diets), blank])),
+      }),
+      answer: cards,
+    },
+    (ctx, { query: { area = [], diet } }) =>
+      browseAnswer(ctx, {
+        areaIds: [area].flat().filter(Boolean),
+        diet: diet === '' ? undefined : diet,
+      }),
+  ),
+  route(
+    'GET /kitchens/:id',
+    { summary: "A kitchen's live listing", access: 'anyone', answer: kitchenDetail },
+    (ctx, { id }) => kitchenAnswer(ctx, id),
+  ),
+];

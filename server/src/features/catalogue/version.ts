@@ -1,0 +1,29 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { perContext, today, type Context } from '../../context';
+import type { Trx } from '../../db/database';
+
+/** Call in every transaction that changes what the public sees. */
+export async function touchCatalogue(trx: Trx): Promise<void> {
+  await trx
+    .updateTable('service')
+    .set((eb) => ({ catalogueVersion: eb('catalogueVersion', '+', 1) }))
+    .execute();
+}
+
+const waiting = perContext((): { read?: Promise<string> } => ({}));
+
+/**
+ * Names the catalogue as it is today. Calls in one turn of the event loop share one read, which
+ * starts after all of them arrived, so each sees every commit before it, from any process.
+ */
+export function catalogueEdition(ctx: Context): Promise<string> {
+  const turn = waiting(ctx);
+  return (turn.read ??= endOfTurn().then(async () => {
+    turn.read = undefined;
+    const { catalogueVersion } = await ctx.db
+      .selectFrom('service')
+      .select('catalogueVersion')
+      .executeTakeFirstOrThrow();
+    return `${today(ctx)}/${catalogueVersion}`;
+  }));
+}

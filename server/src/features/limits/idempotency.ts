@@ -1,0 +1,43 @@
+import { hourMs } from '@tiffin/core';
+import type { Context } from '../../context';
+import type { Trx } from '../../db/database';
+import { newId } from '../../db/ids';
+import { keyedHash } from '../../keys';
+
+/**
+ * The id for a new row, or the id that the same call got within the hour. `call` is the action,
+ * its caller and its body. The claim rolls back with its transaction, so only successes are kept.
+ */
+export async function claimId(
+  ctx: Context,
+  trx: Trx,
+  key: string | undefined,
+  call: unknown[],
+): Promise<{ id: string; replayed: boolean }> {
+  const id = newId();
+  if (!key) return { id, replayed: false };
+  const hash = keyedHash(ctx.keys, 'idempotency', key, JSON.stringify(call)).toString('base64url');
+  const claim = { createdId: id, expiresAt: ctx.now() + hourMs };
+  const claimed = await trx
+    .insertInto('idempotencyKeys')
+    .values({ hash, ...claim })
+    .onConflict((conflict) =>
+      conflict
+        .column('hash')
+        .doUpdateSet(claim)
+        .where('idempotencyKeys.expiresAt', '<=', ctx.now()),
+    )
+    .returning('hash')
+    .executeTakeFirst();
+  if (claimed) return { id, replayed: false };
+  const earlier = await trx
+    .selectFrom('idempotencyKeys')
+    .select('createdId')
+    .where('hash', '=', hash)
+    .executeTakeFirstOrThrow();
+  return { id: earlier.createdId, replayed: true };
+}
+
+export async function forgetClaims(trx: Trx, createdId: string): Promise<void> {
+  await trx.deleteFrom('idempotencyKeys').where('createdId', '=', createdId).execute();
+}

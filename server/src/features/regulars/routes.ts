@@ -1,0 +1,38 @@
+import { dateField, regularFields } from '@tiffin/core';
+import * as v from 'valibot';
+import { route } from '../../http/route';
+import { requestView as answer, viewRequest } from '../requests/views';
+import { addRegular, deleteRegular, editRegular } from './regulars';
+
+const access = 'owner';
+
+export const regularRoutes = [
+  route(
+    'POST /kitchens/:id/regulars',
+    {
+      summary: 'Add a customer who has no account',
+      access,
+      creates: true,
+      body: v.object({ ...regularFields, startDate: v.optional(dateField) }),
+      answer,
+    },
+    async (ctx, { caller, id, body, idempotencyKey }) =>
+      viewRequest(ctx, caller, await addRegular(ctx, id, body, idempotencyKey)),
+  ),
+  route(
+    'PUT /regulars/:id',
+    {
+      summary: 'Edit a regular; other meals start a new plan, with a new id, from today',
+      access,
+      body: v.object(regularFields),
+      answer,
+    },
+    async (ctx, { caller, id, body }) =>
+      viewRequest(ctx, caller, await editRegular(ctx, caller, id, body)),
+  ),
+  route(
+    'DELETE /regulars/:id',
+    { summary: 'Erase a regular and their meals', access },
+    (ctx, { caller, id }) => deleteRegular(ctx, caller, id),
+  ),
+];

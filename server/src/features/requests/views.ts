@@ -1,0 +1,154 @@
+import {
+  earliestPendingStart,
+  ownerSeesContact,
+  planSizes,
+  requestStatuses,
+  statusOn,
+  type IsoDate,
+} from '@tiffin/core';
+import * as v from 'valibot';
+import { today, type Context } from '../../context';
+import type { Db } from '../../db/database';
+import { readPage } from '../../db/paging';
+import {
+  date,
+  flag,
+  instant,
+  integer,
+  meal,
+  named,
+  next,
+  optionalText,
+  text,
+  toInstant,
+} from '../../http/wire';
+import { notFound } from '../../refusal';
+import { isListedOrPaused } from '../catalogue/listed';
+import { belongsTo, mealsOf, type Party, type RequestRow } from './rows';
+
+export const requestView = named(
+  'Request',
+  v.object({
+    id: text,
+    userId: v.pipe(optionalText, v.description('Null for a regular')),
+    kitchenId: text,
+    kitchenName: text,
+    kitchenPhone: text,
+    kitchenListed: flag,
+    name: text,
+    dinerPhone: optionalText,
+    mealsPerDay: v.picklist(planSizes),
+    meals: v.array(meal),
+    monthlyPrice: v.pipe(v.nullable(integer), v.description('Null for a regular')),
+    startDate: date,
+    lastDay: v.nullable(date),
+    areaId: text,
+    areaName: text,
+    addressNotes: optionalText,
+    status: v.picklist(requestStatuses),
+    declineReason: optionalText,
+    replacesId: v.pipe(optionalText, v.description('The plan that this one takes over from')),
+    createdAt: instant,
+    updatedAt: instant,
+  }),
+);
+export type RequestView = v.InferOutput<typeof requestView>;
+
+export const requestPage = v.object({ requests: v.array(requestView), next });
+type RequestPage = v.InferOutput<typeof requestPage>;
+
+/** The phone and notes as the kitchen may see them. Her regulars are her own notebook. */
+export function contactForOwner(
+  request: RequestRow & { userPhone: string | null },
+  isHidden: boolean,
+  day: IsoDate,
+): { phone: string | null; address: string | null } {
+  const visible = request.userId === null || (!isHidden && ownerSeesContact(request, day));
+  return visible
+    ? { phone: request.userPhone ?? request.regularPhone, address: request.addressNotes }
+    : { phone: null, address: null };
+}
+
+const requestsOf = (db: Db, party: Party) =>
+  db
+    .selectFrom('requests')
+    .innerJoin('kitchens', 'kitchens.id', 'requests.kitchenId')
+    .innerJoin('revisions', (join) =>
+      join.on((eb) =>
+        eb('revisions.id', '=', eb.fn.coalesce('liveRevisionId', 'newestRevisionId')),
+      ),
+    )
+    .innerJoin('areas', 'areas.id', 'requests.areaId')
+    .leftJoin('users', 'users.id', 'requests.userId')
+    .selectAll('requests')
+    .select([
+      'revisions.name as kitchenName',
+      'contactPhone',
+      'hiddenNote',
+      'areas.name as areaName',
+      'users.phone as userPhone',
+    ])
+    .select((eb) => eb.parens(isListedOrPaused(eb)).as('kitchenListed'))
+    .where(...belongsTo(party));
+type Requests = ReturnType<typeof requestsOf>;
+
+function toView(
+  row: Awaited<ReturnType<Requests['executeTakeFirstOrThrow']>>,
+  party: Party,
+  day: IsoDate,
+): RequestView {
+  const contact =
+    party.kind === 'owner'
+      ? contactForOwner(row, row.hiddenNote !== null, day)
+      : { phone: row.userPhone, address: row.addressNotes };
+  return {
+    ...row,
+    kitchenPhone: row.contactPhone,
+    kitchenListed: Boolean(row.kitchenListed),
+    dinerPhone: contact.phone,
+    addressNotes: contact.address,
+    meals: mealsOf(row),
+    status: statusOn(row, day),
+    createdAt: toInstant(row.createdAt),
+    updatedAt: toInstant(row.updatedAt),
+  };
+}
+
+export async function viewRequest(ctx: Context, party: Party, id: string): Promise<RequestView> {
+  const row = await requestsOf(ctx.db, party)
+    .where('requests.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  return toView(row, party, today(ctx));
+}
+
+export const requestGroups = ['waiting', 'running', 'past'] as const;
+type Group = (typeof requestGroups)[number];
+
+function inGroup(requests: Requests, group: Group | undefined, day: IsoDate): Requests {
+  if (group === undefined) return requests.where('requests.userId', 'is not', null);
+  return requests.where((eb) => {
+    const waiting = eb('requests.status', '=', 'pending').and(
+      'startDate',
+      '>=',
+      earliestPendingStart(day),
+    );
+    const running = eb('requests.status', '=', 'accepted').or(
+      eb('requests.status', '=', 'ended').and('lastDay', '>=', day),
+    );
+    return { waiting, running, past: eb.not(eb.or([waiting, running])) }[group];
+  });
+}
+
+/** Newest first. A `group` brings in the kitchen's regulars too. */
+export async function listRequests(
+  ctx: Context,
+  party: Party,
+  { group, after }: { group?: Group; after?: string },
+): Promise<RequestPage> {
+  const day = today(ctx);
+  const { rows, next } = await readPage(inGroup(requestsOf(ctx.db, party), group, day), {
+    by: 'requests.id',
+    after,
+  });
+  return { requests: rows.map((row) => toView(row, party, day)), next };
+}
