@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-const appId = 'in.hometiffin.app';
+const appId = 'com.hometiffin.app';
 
 // The server's address is the build setting EXPO_PUBLIC_SERVER_URL: see src/platform/address.ts.
 const config: ExpoConfig = {

@@ -26,9 +26,9 @@ const languageKeeper = (files: string[]) => `addEventListener('install', (event)
  */
 export async function writeServiceWorker(folder: string): Promise<void> {
   // English is the last resort. Another language is stored once it has been used.
-  const others = languages.filter((language): boolean => language !== 'en');
+  const others = languages.filter((language: string) => language !== 'en');
   const files = (await readdir(path.join(folder, scripts)))
-    .filter((name) => others.some((language: string) => name.startsWith(`${language}-`)))
+    .filter((name) => others.some((language) => name.startsWith(`${language}-`)))
     .map((name) => `${scripts}/${name}`);
   const keeper = languageKeeper(files.map((file) => `/${file}`));
   const keeperFile = `${scripts}/keep-languages-${createHash('md5').update(keeper).digest('hex')}.js`;

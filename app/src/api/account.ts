@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { currentLanguage } from '../i18n/i18n';
 import { send, sendWith } from './client';
 import { useApiQuery } from './queries';
-import { dinerSession, ownerSession, useDiner } from './sessions';
+import { dinerSession, ownerSession, useDiner, type OwnerSession } from './sessions';
 
 /** Signs out here at once, even offline, and tells the server if it can. */
 export function signOut(): void {
@@ -11,11 +11,21 @@ export function signOut(): void {
   dinerSession.set(null);
 }
 
+async function endOwnerSession({ token, deviceToken }: OwnerSession) {
+  // The manage token in hand may have expired, and the device's own must not outlive this.
+  const renewed = deviceToken
+    ? await sendWith(deviceToken, (api) => api.POST('/kitchens/manage/renew'))
+    : undefined;
+  await sendWith(renewed?.isOk() ? renewed.value.token : token, (api) =>
+    api.POST('/kitchens/manage/logout'),
+  );
+}
+
 /** Closes the open kitchen and forgets this device, here at once and on the server if it can. */
 export function closeKitchen(): void {
   const session = ownerSession.get();
   if (!session) return;
-  void sendWith(session.deviceToken ?? session.token, (api) => api.POST('/kitchens/manage/logout'));
+  void endOwnerSession(session);
   ownerSession.set(null);
 }
 

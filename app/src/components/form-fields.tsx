@@ -1,7 +1,7 @@
 import {
   getBy,
   useField,
-  useStore as useFormState,
+  useSelector,
   type DeepKeys,
   type DeepKeysOfType,
   type DeepValue,
@@ -33,7 +33,7 @@ export function useFormField<Values, Name extends DeepKeys<Values>>(
   const { value, meta } = field.state;
   // react-form writes `menu[3].text` where schemas and the server write `menu.3.text`.
   const path = name.replace(/\[(\d+)]/g, '.$1');
-  const fault = useFormState(form.api.store, (state) =>
+  const fault = useSelector(form.api.store, (state) =>
     meta.isBlurred || state.submissionAttempts > 0 ? form.faultsOf(state.values)[path] : undefined,
   );
   const failure = useStore(form.failure);

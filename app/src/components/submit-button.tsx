@@ -1,4 +1,4 @@
-import { useStore as useFormState } from '@tanstack/react-form';
+import { useSelector } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../api/query-client';
@@ -28,8 +28,8 @@ export function SubmitButton<Values>({
   const { t } = useTranslation();
   const online = useOnline();
   const failure = useStore(form.failure);
-  const busy = useFormState(form.api.store, (state) => state.isSubmitting);
-  const fault = useFormState(form.api.store, ({ values }) => {
+  const busy = useSelector(form.api.store, (state) => state.isSubmitting);
+  const fault = useSelector(form.api.store, ({ values }) => {
     const [first] = Object.entries(form.faultsOf(values));
     if (!first) return undefined;
     const labels: Partial<Record<string, string>> = fieldLabels;

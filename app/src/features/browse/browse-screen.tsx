@@ -1,4 +1,4 @@
-import { languageName } from '@tiffin/core';
+import { languageName, meals } from '@tiffin/core';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/clock';
@@ -46,7 +46,7 @@ export function BrowseScreen(): ReactNode {
   );
   const kitchens = useMemo(() => {
     const all = list.data?.kitchens ?? [];
-    return list.data?.date === today ? all : all.map((kitchen) => ({ ...kitchen, dishes: [] }));
+    return list.data?.date === today ? all : all.map((kitchen) => ({ ...kitchen, dishes: {} }));
   }, [list.data, today]);
   const matches = useMatches(kitchens, choices, useDeferredValue(search));
 
@@ -125,7 +125,7 @@ const BrowseCard = memo(function BrowseCard({
     <KitchenCard
       kitchen={kitchen}
       areaNames={areaNames(areas, kitchen.areaIds)}
-      dishes={kitchen.dishes}
+      dishes={meals.flatMap((meal) => kitchen.dishes[meal] ?? [])}
       onPress={() => go.to('Kitchen', { id: kitchen.id })}
     />
   );

@@ -67,7 +67,7 @@ export function KitchenScreen(): ReactNode {
               heading={1}
               listing={listing}
               areaNames={areaNames(areas, listing.areaIds)}
-              verified={listing.verified}
+              verified={listing.phoneVerified}
               cutoffs={listing.cutoffs}
               contactAction={
                 <CallButton compact phone={listing.contactPhone} name={listing.name} />

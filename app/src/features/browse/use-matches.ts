@@ -7,7 +7,8 @@ const searchKeys = new WeakMap<KitchenSummary, string>();
 
 /** Made at the first search and not before, so that a large city still opens at once. */
 function searchKeyOf(kitchen: KitchenSummary) {
-  const key = searchKeys.get(kitchen) ?? matchKey([kitchen.name, ...kitchen.dishes].join(' '));
+  const key =
+    searchKeys.get(kitchen) ?? matchKey([kitchen.name, ...Object.values(kitchen.dishes)].join(' '));
   searchKeys.set(kitchen, key);
   return key;
 }
