@@ -1,31 +1,10 @@
 // Builds the web app into a folder: tsx app/scripts/export-web.ts OUT_DIR
-import { execFileSync } from 'node:child_process';
-import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { inScratchFolder, runExpo } from './expo';
 import { writeServiceWorker } from './service-worker';
-
-const appDir = path.join(__dirname, '..');
-
-function runExpo(folder: string) {
-  // The web app talks to the server that serves it, whatever a phone build's setting says.
-  const { EXPO_PUBLIC_SERVER_URL, ...env } = process.env;
-  const cli = createRequire(__filename).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [cli, 'export', '--platform', 'web', '--output-dir', folder], {
-    cwd: appDir,
-    stdio: 'inherit',
-    env: {
-      ...env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DOTENV: '1',
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
-    },
-  });
-}
 
 /**
  * Expo loads the code that on-demand screens share before the first screen, which needs none of
@@ -53,23 +32,23 @@ async function precompress(folder: string) {
   );
 }
 
-async function exportWeb(outDir: string) {
-  // Expo writes only inside the project, and empties the folder first.
-  await mkdir(path.join(appDir, '.cache'), { recursive: true });
-  const folder = await mkdtemp(path.join(appDir, '.cache', 'web-'));
-  try {
-    runExpo(folder);
-    await rm(path.join(folder, 'metadata.json'));
-    await deferSharedCode(path.join(folder, 'index.html'));
-    await writeServiceWorker(folder);
-    await precompress(folder);
-    await rm(path.join(outDir, '_expo'), { recursive: true, force: true });
-    await cp(folder, outDir, { recursive: true });
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+async function exportWeb(folder: string, outDir: string) {
+  runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+    env: {
+      // The web app talks to the server that serves it, whatever a phone build's setting says.
+      EXPO_PUBLIC_SERVER_URL: undefined,
+      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+      EXPO_UNSTABLE_TREE_SHAKING: '1',
+    },
+  });
+  await rm(path.join(folder, 'metadata.json'));
+  await deferSharedCode(path.join(folder, 'index.html'));
+  await writeServiceWorker(folder);
+  await precompress(folder);
+  await rm(path.join(outDir, '_expo'), { recursive: true, force: true });
+  await cp(folder, outDir, { recursive: true });
 }
 
 const [outDir] = process.argv.slice(2);
 if (!outDir) throw new Error('Usage: export-web.ts OUT_DIR');
-void exportWeb(path.resolve(outDir));
+void inScratchFolder((folder) => exportWeb(folder, path.resolve(outDir)));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { currentLanguage } from '../i18n/i18n';
 import { send, sendWith } from './client';
 import { useApiQuery } from './queries';
-import { dinerSession, ownerSession, useDiner, type OwnerSession } from './sessions';
+import { dinerSession, ownerSession, useDiner, useOwner, type OwnerSession } from './sessions';
 
 /** Signs out here at once, even offline, and tells the server if it can. */
 export function signOut(): void {
@@ -50,4 +50,12 @@ export function useAccountSync(): void {
   useEffect(() => {
     if (userId) void send('diner', (api) => api.PATCH('/me', { body: { language } }));
   }, [userId, language]);
+
+  const id = useOwner()?.kitchenId;
+  useEffect(() => {
+    if (id)
+      void send('owner', (api) =>
+        api.PATCH('/kitchens/{id}/settings', { params: { path: { id } }, body: { language } }),
+      );
+  }, [id, language]);
 }

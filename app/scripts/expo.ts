@@ -1,0 +1,32 @@
+import { execFileSync } from 'node:child_process';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+
+export const appDir = path.join(__dirname, '..');
+
+const cli = createRequire(__filename).resolve('expo/bin/cli');
+
+/** Runs Expo's command line without its network calls. Throws if it fails. */
+export function runExpo(
+  args: string[],
+  { cwd = appDir, env = {} }: { cwd?: string; env?: Partial<NodeJS.ProcessEnv> } = {},
+): void {
+  execFileSync(process.execPath, [cli, ...args], {
+    cwd,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...env },
+  });
+}
+
+/** The folder is inside the app, where Expo can write and where packages resolve. */
+export async function inScratchFolder(work: (folder: string) => Promise<void>): Promise<void> {
+  const parent = path.join(appDir, '.cache');
+  await mkdir(parent, { recursive: true });
+  const folder = await mkdtemp(path.join(parent, 'expo-'));
+  try {
+    await work(folder);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
+}
