@@ -17,3 +17,5 @@ export * from './slots';
 export * from './text';
 export * from './typed-input';
 export * from './vocabulary';
+export * from './paste/menu';
+export * from './paste/regulars';

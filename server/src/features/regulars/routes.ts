@@ -1,7 +1,9 @@
 import { dateField, regularFields } from '@tiffin/core';
 import * as v from 'valibot';
 import { route } from '../../http/route';
+import { flag, text } from '../../http/wire';
 import { requestView as answer, viewRequest } from '../requests/views';
+import { importRegulars, importResult } from './import';
 import { addRegular, deleteRegular, editRegular } from './regulars';
 
 const access = 'owner';
@@ -18,6 +20,16 @@ export const regularRoutes = [
     },
     async (ctx, { caller, id, body, idempotencyKey }) =>
       viewRequest(ctx, caller, await addRegular(ctx, id, body, idempotencyKey)),
+  ),
+  route(
+    'POST /kitchens/:id/regulars/import',
+    {
+      summary: 'Add regulars from a pasted list; with any problem, nothing is saved',
+      access,
+      body: v.object({ text, dryRun: v.optional(flag, false) }),
+      answer: importResult,
+    },
+    (ctx, { id, body }) => importRegulars(ctx, id, body.text, body.dryRun),
   ),
   route(
     'PUT /regulars/:id',
