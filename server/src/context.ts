@@ -15,15 +15,3 @@ export interface Context {
 }
 
 export const today = (ctx: Context): IsoDate => dateAt(ctx.now());
-
-/** State, such as a cache, that is made on first use and lives as long as its context. */
-export function perContext<State extends object>(
-  create: (ctx: Context) => State,
-): (ctx: Context) => State {
-  const states = new WeakMap<Context, State>();
-  return (ctx) => {
-    let state = states.get(ctx);
-    if (!state) states.set(ctx, (state = create(ctx)));
-    return state;
-  };
-}

@@ -6,9 +6,10 @@ import {
   randomBytes,
   randomUUID,
 } from 'node:crypto';
-import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, linkSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
+import { OperatorError } from './operator-error';
 
 const keysSchema = v.object({
   /** ES256, as PEM. Signs tokens. */
@@ -17,6 +18,8 @@ const keysSchema = v.object({
   secret: v.string(),
 });
 export type Keys = v.InferOutput<typeof keysSchema>;
+
+export const keysJson = v.pipe(v.string(), v.parseJson(), keysSchema);
 
 export const keysFile = (dataDir: string): string => join(dataDir, 'keys.json');
 
@@ -28,21 +31,34 @@ export function generateKeys(): Keys {
   };
 }
 
-export function loadKeys(dataDir: string): Keys {
-  const file = keysFile(dataDir);
-  if (!existsSync(file)) {
-    // Linking a finished file means that processes starting together all read the same keys.
-    const draft = `${file}.${randomUUID()}`;
-    writeFileSync(draft, JSON.stringify(generateKeys()), { mode: 0o600, flush: true });
-    try {
-      linkSync(draft, file);
-    } catch (error) {
-      if (!existsSync(file)) throw error;
-    } finally {
-      rmSync(draft);
-    }
+/** Writes a whole file beside the keys' own, for `place` to link or rename into position. */
+function writeKeys(dataDir: string, keys: Keys, place: (from: string, to: string) => void): void {
+  const draft = join(dataDir, `keys.${randomUUID()}`);
+  writeFileSync(draft, JSON.stringify(keys), { mode: 0o600, flush: true });
+  try {
+    place(draft, keysFile(dataDir));
+  } finally {
+    rmSync(draft, { force: true });
   }
-  return v.parse(keysSchema, JSON.parse(readFileSync(file, 'utf8')));
+}
+
+export const saveKeys = (dataDir: string, keys: Keys): void => writeKeys(dataDir, keys, renameSync);
+
+/** Makes keys unless the folder has them. Of processes that start together, the first link wins. */
+export function ensureKeys(dataDir: string): void {
+  try {
+    if (!existsSync(keysFile(dataDir))) writeKeys(dataDir, generateKeys(), linkSync);
+  } catch (error) {
+    if (!existsSync(keysFile(dataDir))) throw error;
+  }
+}
+
+export function readKeys({ dataDir, keys }: { dataDir: string; keys?: string }): Keys {
+  const parsed = v.safeParse(keysJson, keys ?? readFileSync(keysFile(dataDir), 'utf8'));
+  if (parsed.success) return parsed.output;
+  throw new OperatorError(
+    `${keys ? 'TIFFIN_KEYS' : keysFile(dataDir)} must be the JSON of a keys.json that tiffin made.`,
+  );
 }
 
 export const publicKeyPem = (keys: Keys): string =>

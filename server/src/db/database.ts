@@ -1,6 +1,8 @@
 import { Kysely, type Transaction } from 'kysely';
 import { join } from 'node:path';
-import { isSqliteUnavailable, sqliteDialect } from './sqlite';
+import { setTimeout as pause } from 'node:timers/promises';
+import { faultOf } from './faults';
+import { sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -8,13 +10,32 @@ export type Trx = Transaction<Tables>;
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'tiffin.db');
 
-export function openDatabase({ dataDir }: { dataDir: string }): Promise<Db> {
-  return Promise.resolve(new Kysely<Tables>({ dialect: sqliteDialect(sqliteFile(dataDir)) }));
+export async function openDatabase({
+  dataDir,
+  databaseUrl,
+}: {
+  dataDir: string;
+  databaseUrl?: string;
+}): Promise<Db> {
+  const dialect = databaseUrl
+    ? (await import('./postgres')).postgresDialect(databaseUrl)
+    : sqliteDialect(sqliteFile(dataDir));
+  return new Kysely<Tables>({ dialect });
+}
+
+/** Tries again, for about two seconds, while another writer is in the way. */
+export async function patiently<T>(work: () => Promise<T>): Promise<T> {
+  const giveUpAt = performance.now() + 2000;
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await work();
+    } catch (error) {
+      if (faultOf(error) !== 'contended' || performance.now() > giveUpAt) throw error;
+      await pause(Math.random() * Math.min(100, 5 * tries));
+    }
+  }
 }
 
 /** Every write goes through here. `work` may run again, so it must touch nothing but `trx`. */
 export const transact = <T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<T> =>
-  db.transaction().execute(work);
-
-/** Whether the database, not the call, is at fault. */
-export const isUnavailable = (error: unknown): boolean => isSqliteUnavailable(error);
+  patiently(() => db.transaction().execute(work));

@@ -10,6 +10,8 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { existsSync } from 'node:fs';
+import { faultOf } from './faults';
 
 class ImmediateDriver extends SqliteDriver {
   // A plain BEGIN fails at its first write when another process has written since.
@@ -25,12 +27,14 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 }
 
 function open(file: string): SqliteDatabase {
-  const sqlite = new Sqlite(file, { timeout: 1000 });
+  const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   // The default under WAL can lose a commit in a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = FAST');
+  // Waiting here would stop the event loop, so `transact` waits instead.
+  sqlite.pragma('busy_timeout = 1');
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod: (sql) => sqlite.prepare(sql),
@@ -46,6 +50,16 @@ export function sqliteDialect(file: string): Dialect {
   return dialect;
 }
 
-export const isSqliteUnavailable = (error: unknown): boolean =>
-  error instanceof Sqlite.SqliteError &&
-  /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|CORRUPT|NOTADB|NOMEM)/.test(error.code);
+/** Under WAL, every open connection holds a shared lock on the file. */
+export function isInUse(file: string): boolean {
+  if (!existsSync(file)) return false;
+  const sqlite = new Sqlite(file, { timeout: 200 });
+  try {
+    sqlite.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+    return false;
+  } catch (error) {
+    return faultOf(error) === 'contended';
+  } finally {
+    sqlite.close();
+  }
+}

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@tiffin/core';
 import { en } from '@tiffin/core/locales/en';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isUnavailable } from '../db/database';
+import { faultOf } from '../db/faults';
 import { Refusal } from '../refusal';
 
 const statuses: Record<ErrorCode, number> = {
@@ -36,7 +36,9 @@ export const errorCodes = Object.keys(statuses) as ErrorCode[];
 
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
-  if (isUnavailable(error)) return new Refusal('unavailable', { retryAfterMs: 2000 });
+  const fault = faultOf(error);
+  if (fault === 'row_gone') return new Refusal('not_found');
+  if (fault) return new Refusal('unavailable', { retryAfterMs: 2000 });
   // What is left with a 4xx status is Fastify's own refusal of a URL or a body.
   const status = error.statusCode ?? 500;
   return new Refusal(status === 413 ? 'too_large' : status < 500 ? 'invalid_input' : 'internal');

@@ -9,7 +9,7 @@ import type { Template } from './templates';
 export type Vars = Record<string, string>;
 
 // Variables are sealed so that the database alone gives away no live code.
-function seal(keys: Keys, vars: Vars): string {
+export function seal(keys: Keys, vars: Vars): string {
   const iv = randomBytes(12);
   const cipher = createCipheriv('aes-256-gcm', keyedHash(keys, 'outbox'), iv);
   const sealed = Buffer.concat([cipher.update(JSON.stringify(vars)), cipher.final()]);

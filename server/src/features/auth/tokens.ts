@@ -1,7 +1,8 @@
 import { createSigner, createVerifier } from 'fast-jwt';
 import { createPublicKey, type JsonWebKey } from 'node:crypto';
-import { perContext, type Context } from '../../context';
-import { fingerprint, publicKeyPem } from '../../keys';
+import type { Context } from '../../context';
+import { stateFor } from '../../state-for';
+import { fingerprint, publicKeyPem, type Keys } from '../../keys';
 
 /** The issuer of every token, and the audience of those that open this app. */
 export const ownApp = 'home-tiffin';
@@ -16,7 +17,7 @@ interface Claims {
   phone?: string;
 }
 
-const jwt = perContext(({ keys }) => ({
+const jwt = stateFor((keys: Keys) => ({
   sign: createSigner({
     key: keys.signingKey,
     algorithm: 'ES256',
@@ -37,12 +38,12 @@ const jwt = perContext(({ keys }) => ({
 const seconds = (ms: number): number => Math.floor(ms / 1000);
 
 export const signToken = (ctx: Context, claims: Claims, expiresAt: number): string =>
-  jwt(ctx).sign({ ...claims, iat: seconds(ctx.now()), exp: seconds(expiresAt) });
+  jwt(ctx.keys).sign({ ...claims, iat: seconds(ctx.now()), exp: seconds(expiresAt) });
 
 /** The claims of a token that is ours and has not expired. */
 export function readToken(ctx: Context, token: string): Claims | undefined {
   try {
-    const claims = jwt(ctx).verify(token) as Claims & { exp: number };
+    const claims = jwt(ctx.keys).verify(token) as Claims & { exp: number };
     return claims.exp > seconds(ctx.now()) ? claims : undefined;
   } catch {
     return undefined;

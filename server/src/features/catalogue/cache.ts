@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { perContext, type Context } from '../../context';
+import type { Context } from '../../context';
+import { stateFor } from '../../state-for';
 import { catalogueEdition } from './version';
 
 type Remember<T> = (ctx: Context, key: string, build: () => Promise<T>) => Promise<T>;
@@ -16,7 +17,7 @@ export function catalogueCache<T extends object>(
       ignoreFetchAbort: true,
       fetchMethod: (_key, _stale, { context: build }) => build(),
     });
-  const stateOf = perContext(() => ({ edition: '', values: empty() }));
+  const stateOf = stateFor(() => ({ edition: '', values: empty() }));
 
   return async (ctx, key, build) => {
     const edition = await catalogueEdition(ctx);

@@ -1,5 +1,6 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
-import { perContext, today, type Context } from '../../context';
+import { today, type Context } from '../../context';
+import { stateFor } from '../../state-for';
 import type { Trx } from '../../db/database';
 
 /** Call in every transaction that changes what the public sees. */
@@ -10,7 +11,7 @@ export async function touchCatalogue(trx: Trx): Promise<void> {
     .execute();
 }
 
-const waiting = perContext((): { read?: Promise<string> } => ({}));
+const waiting = stateFor((): { read?: Promise<string> } => ({}));
 
 /**
  * Names the catalogue as it is today. Calls in one turn of the event loop share one read, which

@@ -99,3 +99,26 @@ export async function resetCount(trx: Trx, policy: Policy, subject: string): Pro
     .where('key', '=', keyOf(policy, subject))
     .execute();
 }
+
+/** How many more attempts the policy's tightest window allows now. */
+export async function remaining(
+  db: Db,
+  policy: Policy,
+  subject: string,
+  now: number,
+): Promise<number> {
+  const attempts = await db
+    .selectFrom('attempts')
+    .select('at')
+    .where('key', '=', keyOf(policy, subject))
+    .where('counted', '=', 1)
+    .execute();
+  return Math.max(
+    0,
+    Math.min(
+      ...policy.windows.map(
+        ({ max, ms }) => max - attempts.filter(({ at }) => at > now - ms).length,
+      ),
+    ),
+  );
+}

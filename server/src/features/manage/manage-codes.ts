@@ -14,15 +14,16 @@ function hash(code: string, salt: string): Promise<Buffer> {
   return oneAtATime(() => scryptAsync(code, salt, 32));
 }
 
+export async function hashManageCode(code: string): Promise<string> {
+  const salt = randomBytes(16).toString('hex');
+  return `${salt}:${(await hash(code, salt)).toString('hex')}`;
+}
+
 export async function newManageCode(): Promise<{ manageCode: string; manageCodeHash: string }> {
   const manageCode = Array.from({ length: manageCodeLength }, () =>
     manageCodeAlphabet.charAt(randomInt(manageCodeAlphabet.length)),
   ).join('');
-  const salt = randomBytes(16).toString('hex');
-  return {
-    manageCode,
-    manageCodeHash: `${salt}:${(await hash(manageCode, salt)).toString('hex')}`,
-  };
+  return { manageCode, manageCodeHash: await hashManageCode(manageCode) };
 }
 
 /** The kitchen whose code this is. With no kitchens it still hashes once, so time tells nothing. */
