@@ -15,63 +15,51 @@ interface Options {
   enabled?: boolean;
   /** Shows the last key's answer while a new one loads, as when searching. */
   keepPrevious?: boolean;
-}
-
-interface QueryOptions<T> extends Options {
-  call: Call<T>;
   /** Keeps the answer on the device. An owner's is kept only on a remembered device. */
   stored?: boolean;
-  /** For how long the answer is reused without asking again. */
-  freshMs?: number;
   /** Asks again this often while the app is in front. */
   pollMs?: number;
 }
 
-export type ApiQuery<T> = UseQueryResult<T, ApiError>;
-
-export function useApiQuery<T>({
-  key,
-  call,
-  enabled,
-  keepPrevious,
-  stored,
-  freshMs,
-  pollMs,
-}: QueryOptions<T>): ApiQuery<T> {
-  return useQuery<T, ApiError>({
+function settingsOf({ key, enabled, keepPrevious, stored, pollMs }: Options) {
+  return {
     queryKey: key,
-    queryFn: async () => orThrow(await send(key[0], call)),
     enabled,
-    staleTime: freshMs,
     meta: { stored },
     ...(stored && { gcTime: Infinity }),
     ...(pollMs && { refetchInterval: pollMs }),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
+  };
+}
+
+export type ApiQuery<T> = UseQueryResult<T, ApiError>;
+
+export function useApiQuery<T>({ call, ...options }: Options & { call: Call<T> }): ApiQuery<T> {
+  return useQuery<T, ApiError>({
+    ...settingsOf(options),
+    queryFn: async () => orThrow(await send(options.key[0], call)),
   });
 }
 
 interface PagedOptions<Page, Item> extends Options {
-  call: (api: Api, cursor: string | undefined) => Reply<Page>;
+  call: (api: Api, after: string | undefined) => Reply<Page>;
   items: (page: Page) => readonly Item[];
 }
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[], ApiError>;
 
 /** For routes that answer with a `next` cursor. `data` is the items of all pages so far. */
-export function usePagedQuery<Page extends { next?: string | null }, Item>({
-  key,
+export function usePagedQuery<Page extends { next: string | null }, Item>({
   call,
   items,
-  enabled,
-  keepPrevious,
+  ...options
 }: PagedOptions<Page, Item>): PagedQuery<Item> {
   return useInfiniteQuery<Page, ApiError, Item[], Key, string | undefined>({
-    queryKey: key,
-    queryFn: async ({ pageParam }) => orThrow(await send(key[0], (api) => call(api, pageParam))),
+    ...settingsOf(options),
+    queryFn: async ({ pageParam }) =>
+      orThrow(await send(options.key[0], (api) => call(api, pageParam))),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.next,
     select: ({ pages }) => pages.flatMap(items),
-    enabled,
-    ...(keepPrevious && { placeholderData: keepPreviousData }),
   });
 }

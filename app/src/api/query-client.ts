@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { watchConnection } from '../platform/network';
 import { isTemporary } from './api-error';
+import type { Scope } from './scope';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -31,3 +32,7 @@ const followConnection = (listener: () => void) => onlineManager.subscribe(liste
 
 export const useOnline = (): boolean =>
   useSyncExternalStore(followConnection, () => onlineManager.isOnline());
+
+/** Fetches again whatever is on screen from this scope. */
+export const refreshScope = (scope: Scope): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: [scope] });

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone, formatRupees, formatTime } from '../i18n/format';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
-import { Icon, type IconName } from '../ui/icon';
+import { Fact } from '../ui/fact';
 import { Row, Section, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
@@ -103,15 +103,6 @@ export function ListingView({
         </Section>
       )}
     </Stack>
-  );
-}
-
-function Fact({ icon, text }: { icon: IconName; text: string }) {
-  return (
-    <Row gap={10} style={{ maxWidth: '100%' }}>
-      <Icon name={icon} color="muted" />
-      <Text selectable>{text}</Text>
-    </Row>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useForm, type ReactFormExtendedApi } from '@tanstack/react-form';
 import { fieldErrorsOf, type FieldErrors } from '@tiffin/core';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import * as v from 'valibot';
 import { clearDrafts, readDraft, saveDraft } from '../api/drafts';
 import type { Key } from '../api/scope';
@@ -69,7 +69,6 @@ export function useSchemaForm<Values extends object, Output>({
 
   const api: SchemaForm<Values>['api'] = useForm({
     defaultValues: startValues,
-    listeners: { onChange: ({ formApi }) => draft && saveDraft(draft.key, formApi.state.values) },
     async onSubmit({ value }) {
       const parsed = v.safeParse(schema, value);
       if (!parsed.success) return;
@@ -82,6 +81,18 @@ export function useSchemaForm<Values extends object, Output>({
       }
     },
   });
+
+  const keepDraft = useEffectEvent((values: Values) => {
+    if (draft) saveDraft(draft.key, values);
+  });
+  useEffect(() => {
+    let kept = api.state.values;
+    const subscription = api.store.subscribe(({ values }) => {
+      if (values !== kept) keepDraft(values);
+      kept = values;
+    });
+    return () => subscription.unsubscribe();
+  }, [api]);
 
   return useMemo(() => {
     const submit = () => {

@@ -6,6 +6,7 @@ import {
   timeAt,
   type IsoDate,
   type Meal,
+  type Slot,
 } from '@tiffin/core';
 import { t } from 'i18next';
 
@@ -67,3 +68,13 @@ export function formatList(items: readonly string[]): string {
 /** Lunch and Dinner */
 export const formatMeals = (meals: readonly Meal[]): string =>
   formatList(meals.map((meal) => t(`common.meal.${meal}`)));
+
+/** Tomorrow · Lunch */
+export const formatSlot = ({ date, meal }: Slot, today: IsoDate): string =>
+  t('common.slot', { day: formatRelativeDay(date, today), meal: t(`common.meal.${meal}`) });
+
+/** 9 Feb to 12 Feb, or one date where they are the same. */
+export const formatRange = ({ from, to }: { from: IsoDate; to: IsoDate }): string =>
+  from === to
+    ? formatDate(from)
+    : t('common.dateRange', { from: formatDate(from), to: formatDate(to) });

@@ -36,7 +36,7 @@ export function extendRange(range: DateRange | undefined, date: IsoDate): DateRa
     : { from: date, to: date };
 }
 
-const firstOfMonth = (date: IsoDate) => `${date.slice(0, 8)}01`;
+export const firstOfMonth = (date: IsoDate): IsoDate => `${date.slice(0, 8)}01`;
 /** Seven columns must fit 320 points. */
 const maxScale = 1.4;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { size, useTheme } from './theme';
@@ -12,6 +12,10 @@ interface Props {
   checked: boolean;
   onChange: (checked: boolean) => void;
   disabled?: boolean;
+  /** Draws it as a card, for a main choice. */
+  boxed?: boolean;
+  /** Follows the label, such as a price. */
+  end?: ReactNode;
 }
 
 export function Checkbox(props: Props): ReactNode {
@@ -72,8 +76,11 @@ function ToggleRow({
   checked,
   onChange,
   disabled,
+  boxed,
+  end,
   children,
 }: Props & { role: 'checkbox' | 'radio' | 'switch'; children: ReactNode }) {
+  const { colors } = useTheme();
   return (
     <Tappable
       role={role}
@@ -83,12 +90,22 @@ function ToggleRow({
       style={[
         styles.row,
         role === 'switch' && { flexDirection: 'row-reverse' },
+        boxed && [
+          styles.card,
+          {
+            borderColor: colors[checked ? 'accent' : 'outline'],
+            backgroundColor: colors[checked ? 'accentTint' : 'surface'],
+          },
+        ],
         disabled && { opacity: 0.6 },
       ]}
     >
       {children}
       <Stack gap={0} grow>
-        <Text style={{ fontWeight: '500' }}>{label}</Text>
+        <Row wrap spread style={{ rowGap: 0 }}>
+          <Text style={{ fontWeight: '500' }}>{label}</Text>
+          {end}
+        </Row>
         {hint ? (
           <Text preset="small" color="muted">
             {hint}
@@ -107,6 +124,7 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 4,
   },
+  card: { minHeight: 56, paddingHorizontal: 14, borderWidth: 1, borderRadius: size.controlRadius },
   box: {
     width: 24,
     height: 24,

@@ -3,6 +3,7 @@ import type { Route, TabRoute } from '../../components/routes';
 declare module '../../components/routes' {
   interface Screens {
     Subscribe: { id: string };
+    Plan: { id: string };
   }
 }
 
@@ -18,5 +19,11 @@ export const planScreens: Route[] = [
     path: 'kitchen/:id/subscribe',
     access: 'diner',
     load: async () => (await import('./subscribe-screen')).SubscribeScreen,
+  },
+  {
+    name: 'Plan',
+    path: 'my-plan/:id',
+    access: 'diner',
+    load: async () => (await import('./plan-screen')).PlanScreen,
   },
 ];

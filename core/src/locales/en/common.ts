@@ -55,6 +55,9 @@ export const common = {
 
   diet: { veg: 'Veg', nonveg: 'Non-veg' },
   meal: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' },
+  meals: 'Meals',
+  slot: '{{day}} · {{meal}}',
+  dateRange: '{{from}} to {{to}}',
   mealsPerDay_one: '{{count}} meal a day',
   mealsPerDay_other: '{{count}} meals a day',
   perMonth: '{{price}}/month',
