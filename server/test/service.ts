@@ -8,6 +8,7 @@ import { openContext } from '../src/open-context';
 import { readSettings } from '../src/settings';
 import { unseal } from '../src/sms/outbox';
 import { httpClient } from './http';
+import postgres from './postgres.cjs';
 
 /** Monday 11 January 2027, 08:00 in India: before lunch's cut-off and after breakfast's. */
 const monday = '2027-01-11T08:00';
@@ -25,15 +26,23 @@ function stoppedClock(start: string) {
   };
 }
 
+/** Settings for a new data folder and, in jest's `postgres` project, a new database. */
+export const freshStorage = async () => ({
+  TIFFIN_DATA_DIR: mkdtempSync(join(tmpdir(), 'tiffin-test-')),
+  DATABASE_URL: globalThis.onPostgres
+    ? await postgres.createDatabase(process.env.TEST_CLUSTER_URL)
+    : undefined,
+});
+
 /** The real server on a database of its own, with a clock that moves only when told. */
 export async function startService({
   mode = 'production' as 'production' | 'demo',
   env = {} as Record<string, string>,
   at = monday,
 } = {}) {
-  const dataDir = mkdtempSync(join(tmpdir(), 'tiffin-test-'));
+  const storage = await freshStorage();
   const settings = readSettings(mode, {
-    TIFFIN_DATA_DIR: dataDir,
+    ...storage,
     TIFFIN_WRITES_PER_MINUTE: '100000',
     ...env,
   });
@@ -44,6 +53,7 @@ export async function startService({
 
   return {
     url,
+    storage,
     ctx,
     clock,
     ...httpClient(url),
@@ -61,7 +71,7 @@ export async function startService({
       app.server.closeAllConnections();
       await app.close();
       await ctx.db.destroy();
-      rmSync(dataDir, { recursive: true, force: true });
+      rmSync(storage.TIFFIN_DATA_DIR, { recursive: true, force: true });
     },
   };
 }

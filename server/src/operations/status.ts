@@ -49,6 +49,7 @@ async function budgetFindings({ db, now, settings }: Context): Promise<Finding[]
 
 async function backupFinding({ db, now, settings }: Context): Promise<Finding> {
   if (settings.databaseUrl) return { ok: true, text: "Last backup: see PostgreSQL's own tools" };
+  if (settings.mode === 'demo') return { ok: true, text: 'Last backup: the demo takes none' };
   const last = dailyBackups(settings)[0]?.at;
   // A service with nothing in it yet has missed no backup.
   const first = await db
