@@ -29,6 +29,13 @@ export function closeKitchen(): void {
   ownerSession.set(null);
 }
 
+/** Takes the place of any kitchen that is open. */
+export function openKitchen({ kitchenId, token, deviceToken }: OwnerSession): void {
+  const last = ownerSession.get();
+  if (last) void endOwnerSession(last);
+  ownerSession.set({ kitchenId, token, deviceToken });
+}
+
 /** Keeps the reviewer flag true on this device, and the language of messages true on the server. */
 export function useAccountSync(): void {
   useTranslation();

@@ -11,8 +11,8 @@ export type DinerSession = v.InferOutput<typeof dinerSchema>;
 const ownerSchema = v.object({
   kitchenId: v.string(),
   token: v.string(),
-  deviceToken: v.nullish(v.string()),
-  remembered: v.boolean(),
+  /** Only a remembered device has one. */
+  deviceToken: v.nullable(v.string()),
 });
 export type OwnerSession = v.InferOutput<typeof ownerSchema>;
 
@@ -28,7 +28,7 @@ export const ownerSession = createSavedStore({
   schema: v.nullable(ownerSchema),
   initial: null,
   place: secureStorage,
-  keep: (session) => session?.remembered === true,
+  keep: (session) => Boolean(session?.deviceToken),
 });
 
 export const useDiner = (): DinerSession['user'] | undefined => useStore(dinerSession)?.user;

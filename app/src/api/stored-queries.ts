@@ -13,7 +13,7 @@ const startedAt = Date.now();
 
 /** A failed refresh must not drop the copy, but a refusal, such as a 404, must. */
 function isWorthStoring({ meta, state, queryKey }: Query) {
-  if (queryKey[0] === 'owner' && !ownerSession.get()?.remembered) return false;
+  if (queryKey[0] === 'owner' && !ownerSession.get()?.deviceToken) return false;
   return (
     meta?.stored === true && state.data !== undefined && (!state.error || isTemporary(state.error))
   );

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '../api/api-error';
+import { ApiError, hasCode } from '../api/api-error';
 import { Notice } from '../ui/notice';
 import { showToast } from '../ui/toast';
 
@@ -24,3 +24,8 @@ export function ErrorNotice({ error }: { error: unknown }): ReactNode {
   useTranslation();
   return error ? <Notice tone="danger" message={errorText(error)} /> : null;
 }
+
+export const signInErrorText = (error: unknown): string =>
+  hasCode(error, 'unreachable') || hasCode(error, 'unavailable')
+    ? t('account.unreachable')
+    : errorText(error);

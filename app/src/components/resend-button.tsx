@@ -2,18 +2,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/button';
 import { showToast } from '../ui/toast';
-import { errorText } from './errors';
+import { signInErrorText } from './errors';
 
 /** The server sends nothing for a second request within this time. */
 const waitMs = 60_000;
 
-interface Props {
-  onResend: () => Promise<unknown>;
-  describeError?: (error: unknown) => string;
-}
-
 /** Mount it when an SMS code has just been sent. It counts down to when another can be. */
-export function ResendButton({ onResend, describeError = errorText }: Props): ReactNode {
+export function ResendButton({ onResend }: { onResend: () => Promise<unknown> }): ReactNode {
   const { t } = useTranslation();
   // By the clock, since timers stop while the person is reading the SMS in another app.
   const [now, setNow] = useState(Date.now);
@@ -32,7 +27,7 @@ export function ResendButton({ onResend, describeError = errorText }: Props): Re
       setSentAt(Date.now());
       showToast(t('account.resent'));
     } catch (error) {
-      showToast(describeError(error));
+      showToast(signInErrorText(error));
     }
     setBusy(false);
   }

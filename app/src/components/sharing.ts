@@ -1,4 +1,7 @@
+import { lowestPrice, type Listing } from '@tiffin/core';
 import { t } from 'i18next';
+import { formatRupees } from '../i18n/format';
+import { publicLink } from '../platform/address';
 import { copyText } from '../platform/clipboard';
 import { shareText } from '../platform/share';
 import { showToast } from '../ui/toast';
@@ -11,3 +14,14 @@ export async function copyWithToast(text: string): Promise<void> {
 export async function shareOrCopy(text: string): Promise<void> {
   if (!(await shareText(text))) await copyWithToast(text);
 }
+
+export const kitchenLink = (id: string): string => publicLink(`/kitchen/${id}`);
+
+export const shareKitchen = (id: string, listing: Listing): Promise<void> =>
+  shareOrCopy(
+    t('browse.shareText', {
+      name: listing.name,
+      price: formatRupees(lowestPrice(listing)),
+      link: kitchenLink(id),
+    }),
+  );

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lowestPrice } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { areaNames, useAreas, useKitchen, type Kitchen } from '../../api/kitchens';
@@ -8,9 +7,7 @@ import { CallButton } from '../../components/call-button';
 import { ListingView } from '../../components/listing-view';
 import { QueryState, usableData } from '../../components/query-state';
 import { useGo, useParams } from '../../components/routes';
-import { shareOrCopy } from '../../components/sharing';
-import { formatRupees } from '../../i18n/format';
-import { publicLink } from '../../platform/address';
+import { shareKitchen } from '../../components/sharing';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
@@ -25,16 +22,6 @@ export function KitchenScreen(): ReactNode {
   const kitchen = usableData(query);
   const areas = useAreas().data?.areas;
 
-  function share({ name, ...prices }: Kitchen) {
-    void shareOrCopy(
-      t('browse.shareText', {
-        name,
-        price: formatRupees(lowestPrice(prices)),
-        link: publicLink(`/kitchen/${id}`),
-      }),
-    );
-  }
-
   return (
     <Screen
       title={kitchen?.name ?? t('browse.kitchen')}
@@ -45,7 +32,7 @@ export function KitchenScreen(): ReactNode {
           <IconButton
             icon="share"
             label={t('browse.shareKitchen')}
-            onPress={() => share(kitchen)}
+            onPress={() => void shareKitchen(id, kitchen)}
           />
         )
       }

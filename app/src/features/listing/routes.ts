@@ -3,6 +3,10 @@ import type { Route, TabRoute } from '../../components/routes';
 declare module '../../components/routes' {
   interface Screens {
     Manage: undefined;
+    LostCode: undefined;
+    EditListing: undefined;
+    VerifyPhone: undefined;
+    ShareKitchen: undefined;
   }
 }
 
@@ -17,5 +21,28 @@ export const listingScreens: Route[] = [
     name: 'Manage',
     path: 'manage',
     load: async () => (await import('./manage-screen')).ManageScreen,
+  },
+  {
+    name: 'LostCode',
+    path: 'manage/lost-code',
+    load: async () => (await import('./lost-code-screen')).LostCodeScreen,
+  },
+  {
+    name: 'EditListing',
+    path: 'my-kitchen/edit',
+    access: 'owner',
+    load: async () => (await import('./edit-listing-screen')).EditListingScreen,
+  },
+  {
+    name: 'VerifyPhone',
+    path: 'my-kitchen/verify',
+    access: 'owner',
+    load: async () => (await import('./verify-phone-screen')).VerifyPhoneScreen,
+  },
+  {
+    name: 'ShareKitchen',
+    path: 'my-kitchen/share',
+    access: 'owner',
+    load: async () => (await import('./share-kitchen-screen')).ShareKitchenScreen,
   },
 ];

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Drawing } from '../../ui/drawing';
-import { Stack } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { Drawing } from '../ui/drawing';
+import { Stack } from '../ui/layout';
+import { Text } from '../ui/text';
 
 export function StepIntro({ title, message }: { title: string; message: string }): ReactNode {
   return (

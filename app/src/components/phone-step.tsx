@@ -2,38 +2,37 @@ import { localPhone, phoneField } from '@tiffin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { PhoneField } from '../../components/form-fields';
-import { useGo } from '../../components/routes';
-import { SubmitButton } from '../../components/submit-button';
-import { useSchemaForm } from '../../components/use-schema-form';
-import { Button } from '../../ui/button';
-import { Screen } from '../../ui/screen';
-import { signInErrorText, useSendCode } from './sign-in-calls';
+import { Button } from '../ui/button';
+import { Screen } from '../ui/screen';
+import { signInErrorText } from './errors';
+import { PhoneField } from './form-fields';
+import { useGo } from './routes';
 import { StepIntro } from './step-intro';
+import { SubmitButton } from './submit-button';
+import { useSchemaForm } from './use-schema-form';
+
+interface Props {
+  title: string;
+  message: string;
+  /** The number to start from, in E.164, or empty. */
+  phone: string;
+  onSend: (phone: string) => Promise<unknown>;
+}
 
 const schema = v.object({ phone: phoneField });
 
-export function PhoneStep({
-  phone,
-  onSent,
-}: {
-  phone: string;
-  onSent: (phone: string) => void;
-}): ReactNode {
+/** The first screen of proving a phone number, for a diner or for a kitchen. */
+export function PhoneStep({ title, message, phone, onSend }: Props): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
-  const sendCode = useSendCode();
   const form = useSchemaForm({
     schema,
     defaultValues: { phone: localPhone(phone).trim() },
-    async onSubmit(values) {
-      await sendCode.mutateAsync(values.phone);
-      onSent(values.phone);
-    },
+    onSubmit: (values) => onSend(values.phone),
   });
   return (
     <Screen
-      title={t('account.signIn')}
+      title={title}
       footer={
         <SubmitButton
           form={form}
@@ -43,7 +42,7 @@ export function PhoneStep({
         />
       }
     >
-      <StepIntro title={t('account.phoneTitle')} message={t('account.phoneMessage')} />
+      <StepIntro title={t('account.phoneTitle')} message={message} />
       <PhoneField form={form} name="phone" autoFocus onSubmitEditing={form.submit} />
       <Button
         variant="quiet"
