@@ -1,8 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../ui/screen';
+import { useWaitingCount } from '../../api/cook-requests';
+import { useNearSheets } from '../../api/cook-sheet';
+import { refreshScope } from '../../api/query-client';
+import { useGo, useParams } from '../../components/routes';
+import { SectionTabs } from '../../ui/section-tabs';
+import { CustomersSection } from './customers-section';
+import { KitchenSection } from './kitchen-section';
+import { RequestsSection } from './requests-section';
+import { TodaySection } from './today-section';
+
+const sections = ['today', 'requests', 'customers', 'kitchen'] as const;
+
+const views = {
+  today: TodaySection,
+  requests: RequestsSection,
+  customers: CustomersSection,
+  kitchen: KitchenSection,
+};
 
 export function MyKitchenScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.MyKitchen')}>{null}</Screen>;
+  const go = useGo();
+  const asked = useParams<'MyKitchen'>()?.section;
+  const section = sections.find((name) => name === asked) ?? 'today';
+  const waiting = useWaitingCount();
+  const kitchenName = useNearSheets()?.kitchenName;
+  const View = views[section];
+  return (
+    <View
+      title={t('common.tabs.MyKitchen')}
+      subtitle={kitchenName}
+      onRefresh={() => refreshScope('owner')}
+      toolbar={
+        <SectionTabs
+          label={t('common.tabs.MyKitchen')}
+          tabs={sections.map((value) => ({
+            value,
+            label: t(`cook.sections.${value}`),
+            count: value === 'requests' ? waiting : 0,
+          }))}
+          value={section}
+          onChange={(next) => go.tab('MyKitchen', { section: next === 'today' ? undefined : next })}
+        />
+      }
+    />
+  );
 }
