@@ -16,7 +16,7 @@ export function KitchenAccess(): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
   const id = useKitchenId();
-  const leaveLabel = t(useOwner()?.remembered ? 'cook.kitchen.forget' : 'cook.kitchen.leave');
+  const leaveLabel = t(useOwner()?.deviceToken ? 'cook.kitchen.forget' : 'cook.kitchen.leave');
   const [asking, setAsking] = useState<'leave' | 'remove'>();
   const close = () => setAsking(undefined);
   const remove = useApiMutation({
