@@ -20,11 +20,11 @@ export function saveDraft(key: Key, value: unknown): void {
   drafts.set({ ...drafts.get(), [pathOf(key)]: value });
 }
 
-/** Drops every draft whose key starts with this one. */
-export function clearDrafts(key: Key): void {
-  drafts.set(
-    Object.fromEntries(
-      Object.entries(drafts.get()).filter(([path]) => !path.startsWith(pathOf(key))),
-    ),
+/** Drops the drafts whose keys start with this one, or those of them whose rest passes the test. */
+export function clearDrafts(key: Key, test: (rest: string) => boolean = () => true): void {
+  const start = pathOf(key);
+  const kept = Object.entries(drafts.get()).filter(
+    ([path]) => !(path.startsWith(start) && test(path.slice(start.length))),
   );
+  drafts.set(Object.fromEntries(kept));
 }

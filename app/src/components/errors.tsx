@@ -29,3 +29,8 @@ export const signInErrorText = (error: unknown): string =>
   hasCode(error, 'unreachable') || hasCode(error, 'unavailable')
     ? t('account.unreachable')
     : errorText(error);
+
+/** For a write made in a dialog: after a lost race, the refresh may take that dialog away. */
+export function toastConflict(error: ApiError): void {
+  if (error.status === 409) toastError(error);
+}

@@ -13,7 +13,7 @@ interface Options<Values, Output> {
   /** Gets the parsed values. If it rejects, the form shows why and keeps what was typed. */
   onSubmit: (output: Output) => unknown;
   /** Keeps what is typed on the device until it is sent. A draft of another `shape` is ignored. */
-  draft?: { key: Key; shape: v.GenericSchema<unknown, Values> };
+  draft?: { key: Key; shape: v.GenericSchema<unknown, Values>; keepAfterSubmit?: boolean };
 }
 
 /** Why the last submit failed, and the values that it sent. */
@@ -75,7 +75,7 @@ export function useSchemaForm<Values extends object, Output>({
       failure.set(undefined);
       try {
         await onSubmit(parsed.output);
-        if (draft) clearDrafts(draft.key);
+        if (draft && !draft.keepAfterSubmit) clearDrafts(draft.key);
       } catch (error) {
         failure.set({ error, values: value });
       }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type View } from 'react-native';
+import { createStore } from '../platform/store';
 import { CountBadge } from './badge';
 import { Row } from './layout';
 import { Tappable } from './tappable';
@@ -12,6 +13,15 @@ interface Props<T extends string> {
   tabs: readonly { value: T; label: string; count?: number }[];
   value: T;
   onChange: (value: T) => void;
+}
+
+/** Each section draws its own tabs, so the focus has to be handed from the old ones to the new. */
+const pressed = createStore(false);
+
+function takeFocus(tab: View | null) {
+  if (!tab || !pressed.get()) return;
+  pressed.set(false);
+  tab.focus();
 }
 
 /** The sections of one screen. Give it to Screen as `toolbar`. */
@@ -44,7 +54,11 @@ export function SectionTabs<T extends string>({
               key={tab.value}
               role="tab"
               aria-selected={chosen}
-              onPress={() => onChange(tab.value)}
+              ref={chosen ? takeFocus : undefined}
+              onPress={() => {
+                pressed.set(!chosen);
+                onChange(tab.value);
+              }}
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsets((known) => ({ ...known, [tab.value]: layout.x }))
               }

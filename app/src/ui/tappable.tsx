@@ -1,10 +1,17 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 import { pressOnSpace } from '../platform/accessibility';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** The base of every control: it has a role, shows a press and works by keyboard. */

@@ -1,4 +1,4 @@
-import { languageName, meals } from '@tiffin/core';
+import { meals } from '@tiffin/core';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/clock';
@@ -11,11 +11,11 @@ import {
 } from '../../api/kitchens';
 import { useService } from '../../api/service';
 import { KitchenCard } from '../../components/kitchen-card';
+import { LanguageButton } from '../../components/language-button';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
-import { currentLanguage } from '../../i18n/i18n';
 import { useStore } from '../../platform/store';
-import { Button, IconButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
@@ -59,13 +59,7 @@ export function BrowseScreen(): ReactNode {
     <QueryList
       title={t('common.appName')}
       subtitle={t(demo ? 'browse.demoTagline' : 'browse.tagline')}
-      actions={
-        <IconButton
-          icon="globe"
-          label={t('account.languageButton', { name: languageName(currentLanguage()) })}
-          onPress={() => go.to('Language')}
-        />
-      }
+      actions={<LanguageButton />}
       onRefresh={() => Promise.all([list.refetch(), areasQuery.refetch()])}
       query={list}
       items={matches}

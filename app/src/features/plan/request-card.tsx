@@ -6,7 +6,7 @@ import { useApiMutation } from '../../api/mutations';
 import type { PlanRequest } from '../../api/plans';
 import { CallButton } from '../../components/call-button';
 import { Confirm } from '../../components/confirm';
-import { toastError } from '../../components/errors';
+import { toastConflict } from '../../components/errors';
 import { RequestFacts } from '../../components/request-facts';
 import { useGo } from '../../components/routes';
 import { StatusChip } from '../../components/status-chip';
@@ -29,10 +29,7 @@ export function RequestCard({ request }: { request: PlanRequest }): ReactNode {
   const cancel = useApiMutation({
     as: 'diner',
     call: (api) => api.POST('/requests/{id}/cancel', { params: { path: { id } } }),
-    // The kitchen answered first. The card now shows its answer, and the dialog has gone.
-    onError(error) {
-      if (error.code === 'not_pending') toastError(error);
-    },
+    onError: toastConflict,
   });
   const close = () => setSheet(undefined);
 
