@@ -1,8 +1,8 @@
 import { addDays, days } from '@tiffin/core';
-import { activeAreas, addArea } from '../src/features/areas/areas';
+import { addArea } from '../src/features/areas/areas';
 import { setReviewer } from '../src/features/auth/users';
 import { httpClient } from './http';
-import { startService } from './service';
+import { startService, type Service } from './service';
 
 const lunches = [
   'Rajma chawal, salad',
@@ -29,18 +29,28 @@ export const sampleMenu = days.flatMap((day, index) => [
   { day, meal: 'dinner', text: dinners[index] },
 ]);
 
-/** A service with three areas and a reviewer, and ways to fill it through its own routes. */
+export const areaNames = ['College Road', 'Old Town', 'Station Road'];
+export const reviewerPhone = '+919000000001';
+
+/** A service in this process, with three areas and a reviewer. */
 export async function startCity(options: Parameters<typeof startService>[0] = {}) {
   const service = await startService(options);
-  const { ctx, url, clock } = service;
-  for (const name of ['College Road', 'Old Town', 'Station Road']) await addArea(ctx, null, name);
-  const areas = await activeAreas(ctx.db);
+  for (const name of areaNames) await addArea(service.ctx, null, name);
+  await setReviewer(service.ctx, reviewerPhone, true);
+  const lastCode = async (phone: string) =>
+    (await service.messagesTo(phone)).findLast(({ vars }) => vars.code)?.vars.code;
+  return cityOn({ ...service, lastCode });
+}
+
+/** Ways to fill a service through its own routes. */
+export async function cityOn<S extends Pick<Service, 'url' | 'ok'> & { clock; lastCode }>(
+  service: S,
+) {
+  const { url, clock, lastCode } = service;
+  const { areas } = await service.ok('GET /areas');
 
   let phones = 0;
   const newPhone = () => `+919800${String((phones += 1)).padStart(6, '0')}`;
-
-  const lastCode = async (phone: string) =>
-    (await service.messagesTo(phone)).findLast(({ vars }) => vars.code)?.vars.code;
 
   async function signIn(phone = newPhone()) {
     await service.ok('POST /auth/start', { phone });
@@ -51,8 +61,7 @@ export async function startCity(options: Parameters<typeof startService>[0] = {}
     return { ...user, token, ...httpClient(url, token) };
   }
 
-  await setReviewer(ctx, '+919000000001', true);
-  const reviewer = await signIn('+919000000001');
+  const reviewer = await signIn(reviewerPhone);
 
   const listing = (changes = {}) => ({
     name: 'Sample Rasoi',
@@ -118,7 +127,6 @@ export async function startCity(options: Parameters<typeof startService>[0] = {}
     areas,
     reviewer,
     newPhone,
-    lastCode,
     signIn,
     listing,
     submittedKitchen,
