@@ -14,9 +14,18 @@ import { existsSync } from 'node:fs';
 import { faultOf } from './faults';
 
 class ImmediateDriver extends SqliteDriver {
+  constructor(private readonly sqlite: Sqlite.Database) {
+    super({ database: withStatementCache(sqlite) });
+  }
+
   // A plain BEGIN fails at its first write when another process has written since.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // On a full disk SQLite has rolled back already, and a second try would hide that error.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -26,7 +35,7 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-function open(file: string): SqliteDatabase {
+function open(file: string): Sqlite.Database {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   // The default under WAL can lose a commit in a power cut.
@@ -35,6 +44,10 @@ function open(file: string): SqliteDatabase {
   sqlite.pragma('secure_delete = FAST');
   // Waiting here would stop the event loop, so `transact` waits instead.
   sqlite.pragma('busy_timeout = 1');
+  return sqlite;
+}
+
+function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     memoMethod: (sql) => sqlite.prepare(sql),
@@ -43,9 +56,9 @@ function open(file: string): SqliteDatabase {
 }
 
 export function sqliteDialect(file: string): Dialect {
-  const config = { database: open(file) };
-  const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new ImmediateDriver(config);
+  const database = open(file);
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new ImmediateDriver(database);
   dialect.createAdapter = () => new TransactionalDdlAdapter();
   return dialect;
 }
