@@ -1,8 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../ui/screen';
+import { useGo, useParams } from '../../components/routes';
+import { SectionTabs } from '../../ui/section-tabs';
+import { AreasSection } from './areas-section';
+import { KitchensSection } from './kitchens-section';
+import { LogSection } from './log-section';
+import { OverviewSection } from './overview-section';
+import { QueueSection } from './queue-section';
+import { ReportsSection } from './reports-section';
+
+const sections = [
+  ['queue', QueueSection],
+  ['reports', ReportsSection],
+  ['areas', AreasSection],
+  ['kitchens', KitchensSection],
+  ['overview', OverviewSection],
+  ['log', LogSection],
+] as const;
 
 export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Review')}>{null}</Screen>;
+  const go = useGo();
+  const asked = useParams<'Review'>()?.section;
+  const [current, Section] = sections.find(([name]) => name === asked) ?? sections[0];
+  return (
+    <Section
+      title={t('common.tabs.Review')}
+      toolbar={
+        <SectionTabs
+          label={t('review.sectionsLabel')}
+          tabs={sections.map(([value]) => ({ value, label: t(`review.sections.${value}`) }))}
+          value={current}
+          onChange={(section) => go.tab('Review', { section })}
+        />
+      }
+    />
+  );
 }

@@ -1,5 +1,11 @@
 import type { Route, TabRoute } from '../../components/routes';
 
+declare module '../../components/routes' {
+  interface Screens {
+    ReviewKitchen: { id: string };
+  }
+}
+
 export const reviewTab: TabRoute = {
   name: 'Review',
   path: 'reviewer/:section?',
@@ -7,4 +13,11 @@ export const reviewTab: TabRoute = {
   load: async () => (await import('./review-screen')).ReviewScreen,
 };
 
-export const reviewScreens: Route[] = [];
+export const reviewScreens: Route[] = [
+  {
+    name: 'ReviewKitchen',
+    path: 'reviewer/kitchens/:id',
+    access: 'reviewer',
+    load: async () => (await import('./review-kitchen-screen')).ReviewKitchenScreen,
+  },
+];

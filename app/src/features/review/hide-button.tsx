@@ -1,0 +1,53 @@
+import { limits, requiredNoteField } from '@tiffin/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/mutations';
+import { TextSheet } from '../../components/text-sheet';
+import { Button } from '../../ui/button';
+import { showToast } from '../../ui/toast';
+
+export function HideButton({
+  id,
+  name,
+  compact,
+}: {
+  id: string;
+  name: string;
+  compact?: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const hide = useApiMutation({
+    as: 'reviewer',
+    call: (api, note: string) =>
+      api.POST('/review/kitchens/{id}/hide', { params: { path: { id } }, body: { note } }),
+    onSuccess: () => showToast(t('review.hiddenNow', { name })),
+  });
+  return (
+    <>
+      <Button
+        compact={compact}
+        grow={compact}
+        variant="danger"
+        icon="eye-off"
+        label={t('review.hide')}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <TextSheet
+          danger
+          title={t('review.hideTitle', { name })}
+          message={t('review.hideMessage')}
+          label={t('review.note')}
+          rule={requiredNoteField}
+          limit={limits.note}
+          lines={3}
+          draftKey={['reviewer', 'hide', id]}
+          submitLabel={t('review.hide')}
+          onSubmit={hide.mutateAsync}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListingStatusChip } from '../../components/status-chip';
+import { Badge } from '../../ui/badge';
+import { Row } from '../../ui/layout';
+import type { Reviewed } from './review-api';
+
+/** Whether diners can see the kitchen, and any revision that is not live. */
+export function Standing({
+  kitchen: { listed, paused, hiddenNote, status },
+}: {
+  kitchen: Reviewed;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row wrap>
+      {listed && <Badge tone="success" icon="eye" label={t('review.listed')} />}
+      {hiddenNote !== null && <Badge tone="danger" icon="eye-off" label={t('review.hidden')} />}
+      {!listed && hiddenNote === null && (
+        <Badge
+          icon={paused ? 'pause' : 'eye-off'}
+          label={t(paused ? 'review.paused' : 'review.notListed')}
+        />
+      )}
+      {(status === 'pending' || status === 'rejected') && <ListingStatusChip status={status} />}
+    </Row>
+  );
+}
