@@ -1,6 +1,7 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { describeField } from '../platform/accessibility';
+import { afterTap } from '../platform/after-tap';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -90,7 +91,7 @@ export function TextField({
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
-            onBlur?.();
+            if (onBlur) afterTap(onBlur);
           }}
           style={[
             styles.input,
