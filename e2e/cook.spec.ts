@@ -46,6 +46,22 @@ test('she sees the count in no taps, and accepts a request in one', async ({ pag
   await expect(count(page, 'lunch')).toHaveText('3');
 });
 
+test('a kitchen opened by its code shows the request at once, and stores no sheet', async ({
+  page,
+  city,
+}) => {
+  const kitchen = await city.listedKitchen();
+  await city.pendingRequest(await city.signIn(), kitchen, { name: 'Chitra' });
+  await page.goto('/manage');
+  await field(page, 'phone').fill(kitchen.phone);
+  await field(page, 'Manage code').fill(kitchen.manageCode);
+  await field(page, 'Manage code').press('Enter');
+  await expect(button(page, 'Accept')).toBeInViewport();
+  await button(page, 'Accept').click();
+  await expect(text(page, 'Accepted: Chitra')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Chitra');
+});
+
 test('she declines, loses a race to a cancel, and takes a change of plan', async ({
   page,
   city,

@@ -59,7 +59,7 @@ function Actions({ plan }: { plan: PlanRequest }) {
     refresh: [],
     call: (api) => api.DELETE('/regulars/{id}', { params: { path: { id } } }),
     onSuccess() {
-      go.back();
+      go.tab('MyKitchen', { section: 'customers' });
       showToast(t('cook.customers.deleted', { name }));
     },
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Delivery, SheetMeal } from '../../api/cook-sheet';
 import { CallButton } from '../../components/call-button';
 import { useGo } from '../../components/routes';
-import { IconButton } from '../../ui/button';
+import { WriteButton } from '../../components/write-button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -63,10 +63,11 @@ export function DeliveryRow({ delivery, skipped, group, meal, onToggle, busy }: 
             style={{
               flexGrow: 1,
               flexShrink: 1,
-              flexBasis: 150 * fontScale,
+              flexBasis: 130 * fontScale,
               minHeight: 60,
               justifyContent: 'center',
               paddingLeft: size.gutter,
+              paddingRight: 4,
               paddingVertical: 8,
             }}
           >
@@ -82,9 +83,11 @@ export function DeliveryRow({ delivery, skipped, group, meal, onToggle, busy }: 
           <Row gap={0} style={{ padding: 6 }}>
             {phone ? <CallButton iconOnly phone={phone} name={name} /> : null}
             {onToggle && (
-              <IconButton
-                icon={skipped ? 'undo' : 'skip'}
-                label={t(skipped ? 'cook.today.restore' : 'cook.today.skip', {
+              <WriteButton
+                compact
+                variant="quiet"
+                label={t(skipped ? 'plan.restore' : 'plan.skip')}
+                spokenLabel={t(skipped ? 'cook.today.restore' : 'cook.today.skip', {
                   meal: t(`common.meal.${meal}`),
                   name,
                 })}

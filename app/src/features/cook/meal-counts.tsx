@@ -19,11 +19,12 @@ interface Props {
 /** The numbers that she cooks by. Choosing one lists its people below. */
 export function MealCounts({ meals, chosen, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   return (
     <Stack gap={8} role="radiogroup" aria-label={t('cook.today.meals')}>
       {meals.map(({ meal, dish, closed, count, skipped }) => {
         const isChosen = meal === chosen;
+        const dishText = <Text color={closed ? 'muted' : 'text'}>{dish}</Text>;
         return (
           <Tappable
             key={meal}
@@ -31,9 +32,6 @@ export function MealCounts({ meals, chosen, onChoose }: Props): ReactNode {
             aria-checked={isChosen}
             onPress={() => onChoose(meal)}
             style={{
-              flexDirection: 'row',
-              alignItems: 'center',
-              gap: 12,
               paddingHorizontal: size.gutter,
               paddingVertical: 12,
               borderRadius: size.radius,
@@ -42,30 +40,33 @@ export function MealCounts({ meals, chosen, onChoose }: Props): ReactNode {
               backgroundColor: colors[isChosen ? 'accentTint' : 'surface'],
             }}
           >
-            <Stack gap={2} grow>
-              <Row gap={6} wrap>
-                <Icon name={mealIcons[meal]} color="accent" />
-                <Text preset="name">{t(`common.meal.${meal}`)}</Text>
-                {skipped.length > 0 && (
-                  <Text preset="small" color="muted">
-                    {t('cook.today.skippedCount', { number: skipped.length })}
-                  </Text>
-                )}
-                {closed && (
-                  <Badge tone="pending" icon="calendar-off" label={t('cook.today.closed')} />
-                )}
-              </Row>
-              <Text color={closed ? 'muted' : 'text'}>{dish}</Text>
-            </Stack>
-            <Text
-              testID={`count-${meal}`}
-              preset="display"
-              color={count === 0 ? 'muted' : 'accent'}
-              maxScale={1.4}
-              style={{ flexShrink: 0 }}
-            >
-              {count}
-            </Text>
+            <Row gap={12}>
+              <Stack gap={2} grow>
+                <Row gap={6} wrap>
+                  <Icon name={mealIcons[meal]} color="accent" />
+                  <Text preset="name">{t(`common.meal.${meal}`)}</Text>
+                  {skipped.length > 0 && (
+                    <Text preset="small" color="muted">
+                      {t('cook.today.skippedCount', { number: skipped.length })}
+                    </Text>
+                  )}
+                  {closed && (
+                    <Badge tone="pending" icon="calendar-off" label={t('cook.today.closed')} />
+                  )}
+                </Row>
+                {!largeText && dishText}
+              </Stack>
+              <Text
+                testID={`count-${meal}`}
+                preset="display"
+                color={count === 0 ? 'muted' : 'accent'}
+                maxScale={1.4}
+                style={{ flexShrink: 0 }}
+              >
+                {count}
+              </Text>
+            </Row>
+            {largeText && dishText}
           </Tappable>
         );
       })}

@@ -86,7 +86,7 @@ export function PasteScreen(): ReactNode {
   });
   const problems = checked?.problems ?? [];
   const rows = checked && problems.length === 0 ? checked.rows : undefined;
-  const fresh: number = rows?.filter(({ known }) => !known).length ?? 0;
+  const fresh = rows?.filter(({ known }) => !known).length ?? 0;
 
   return (
     <ListScreen<Import['rows' | 'problems'][number]>
@@ -106,14 +106,21 @@ export function PasteScreen(): ReactNode {
           <Notice live message={t(fresh > 0 ? 'cook.paste.ready' : 'cook.paste.nobodyNew')} />
         ) : (
           <>
-            <Text color="muted">{t('cook.paste.hint')}</Text>
+            {problems.length > 0 ? (
+              <Notice
+                tone="danger"
+                message={t('cook.paste.problems', { count: problems.length })}
+              />
+            ) : (
+              <Text color="muted">{t('cook.paste.hint')}</Text>
+            )}
             <TextField
               label={t('cook.paste.label')}
               hint={
                 areas && t('cook.paste.areas', { areas: formatList(areas.map(({ name }) => name)) })
               }
               placeholder={t('cook.paste.example')}
-              lines={8}
+              lines={problems.length > 0 ? 4 : 8}
               autoCorrect={false}
               value={text}
               onChangeText={(next) => {
@@ -121,12 +128,6 @@ export function PasteScreen(): ReactNode {
                 saveDraft(draftKey, next);
               }}
             />
-            {problems.length > 0 && (
-              <Notice
-                tone="danger"
-                message={t('cook.paste.problems', { count: problems.length })}
-              />
-            )}
           </>
         )
       }

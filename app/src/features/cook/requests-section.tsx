@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKitchenRequests, useWaitingRequests } from '../../api/cook-requests';
 import type { PlanRequest } from '../../api/plans';
+import { ErrorNotice } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
 import { QueryState } from '../../components/query-state';
 import { useGo } from '../../components/routes';
@@ -88,6 +89,7 @@ export function RequestsSection(frame: FrameProps): ReactNode {
           </Stack>
         )
       }
+      after={<ErrorNotice error={error ? undefined : pastQuery.error} />}
       empty={<EmptyState drawing="done" {...none} />}
     />
   );

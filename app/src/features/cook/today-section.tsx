@@ -123,6 +123,8 @@ export function TodaySection(frame: FrameProps): ReactNode {
   const [pickedMeal, setPickedMeal] = useState<Slot>();
 
   const kitchen = useManagedKitchen().data;
+  // Offline the listing is unknown, and the stored sheet must still show.
+  const isLive = kitchen?.live !== null;
   const query = useSheet(date);
   const sheet = usableData(query);
   const { look, amend } = useLastLook(sheet);
@@ -144,11 +146,13 @@ export function TodaySection(frame: FrameProps): ReactNode {
       header={
         <>
           {kitchen && <StandingNotice kitchen={kitchen} />}
-          <DayPicker
-            label={t('cook.today.day')}
-            date={date}
-            onChange={(next) => setPicked({ date: next, on: today })}
-          />
+          {isLive && (
+            <DayPicker
+              label={t('cook.today.day')}
+              date={date}
+              onChange={(next) => setPicked({ date: next, on: today })}
+            />
+          )}
           {shown && (
             <MealCounts
               meals={meals}
@@ -165,7 +169,7 @@ export function TodaySection(frame: FrameProps): ReactNode {
           )}
           {sheet && <Departures departures={sheet.departures} />}
           {date === today && <OldestRequest />}
-          {sheet && kitchen?.live !== null && <SheetTools sheet={sheet} />}
+          {sheet && isLive && <SheetTools sheet={sheet} />}
           {shown && items.length > 0 && (
             <Section
               title={t('cook.today.listTitle', { meal: t(`common.meal.${shown.meal}`) })}
@@ -187,7 +191,7 @@ export function TodaySection(frame: FrameProps): ReactNode {
           />
         );
       }}
-      empty={<NobodyDue meal={shown} isLive={kitchen?.live !== null} />}
+      empty={<NobodyDue meal={shown} isLive={isLive} />}
     />
   );
 }

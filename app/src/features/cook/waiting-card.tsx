@@ -55,9 +55,9 @@ export function WaitingCard({ request }: { request: PlanRequest }): ReactNode {
   });
   return (
     <Card testID="request-card">
-      {replacesId !== null && <ChangeNotice replacesId={replacesId} />}
       <CustomerHeading request={request} />
       <RequestFacts request={request} />
+      {replacesId !== null && <ChangeNotice replacesId={replacesId} />}
       <Row wrap>
         <WriteButton
           grow
