@@ -50,7 +50,11 @@ export function ListingView({
       <Stack gap={16} style={!largeText && { flexDirection: 'row', alignItems: 'center' }}>
         <KitchenTile size={88} />
         <Stack gap={4} grow={!largeText}>
-          <Text preset={listing.name.length > 24 ? 'section' : 'title'} heading={heading}>
+          <Text
+            preset={listing.name.length > 24 ? 'section' : 'title'}
+            heading={heading}
+            maxScale={1.5}
+          >
             {listing.name}
           </Text>
           <Row wrap gap={12} style={{ rowGap: 4 }}>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '../api/clock';
 import type { Party, PlanMeal } from '../api/plans';
-import { formatRelativeDay, formatSlot, formatTime } from '../i18n/format';
+import { formatDay, formatSlot, formatTime } from '../i18n/format';
 import { Badge } from '../ui/badge';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
@@ -13,13 +13,14 @@ import { SkipButton } from './skips';
 export function Cutoff({ meal }: { meal: PlanMeal }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const day = dateAt(meal.cutoffAt);
   const open = meal.cutoffAt > useNow();
   return (
     <Text preset="small" color="muted">
       {open
-        ? t('plan.skipUntil', {
+        ? t(day === today ? 'plan.skipByToday' : 'plan.skipByDay', {
             time: formatTime(timeAt(meal.cutoffAt)),
-            day: formatRelativeDay(dateAt(meal.cutoffAt), today),
+            day: formatDay(day),
           })
         : t('plan.tooLate')}
     </Text>

@@ -31,7 +31,7 @@ export function MenuGrid({ offer }: { offer: Offer }): ReactNode {
   const today = dayOf(useToday());
   const columns = menuColumns(offer);
   const width = Math.min(useWindowDimensions().width, size.column) - 2 * size.gutter - dayWidth;
-  const stacked = largeText || !fitsColumns(offer, width / columns.length - 8);
+  const stacked = largeText || !fitsColumns(offer, width / columns.length - 12);
 
   const cell = (day: Day, meal: Meal) => {
     const dish = dishFor(offer.menu, day, meal);
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   gridDay: { flexDirection: 'row' },
   stackedDay: { padding: 12 },
   dayName: { width: dayWidth, paddingVertical: 10, paddingLeft: 10 },
-  cell: { flex: 1, paddingVertical: 10, paddingRight: 8 },
+  cell: { flex: 1, paddingVertical: 10, paddingRight: 12 },
 });

@@ -59,7 +59,7 @@ export function PlanMonth({ party, request }: { party: Party; request: PlanReque
               .join(', ')
           }
           renderDay={(date) => (
-            <Row gap={2} style={{ height: 8 }}>
+            <Row gap={2} style={{ height: 8, marginTop: 1, marginBottom: 4 }}>
               {mealsOn(date).map(({ meal, state }) => (
                 <StateMark key={meal} state={state} />
               ))}

@@ -81,7 +81,10 @@ export function Calendar({
         onPress={() => onPick(date)}
         style={[
           styles.day,
-          chosen && !isEnd && { backgroundColor: colors.accentTint },
+          chosen &&
+            range.from !== range.to && { backgroundColor: colors.accentTint, borderRadius: 0 },
+          date === range?.from && styles.rangeStart,
+          date === range?.to && styles.rangeEnd,
           disabled && { opacity: 0.5 },
         ]}
       >
@@ -149,14 +152,16 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: size.touch,
     alignItems: 'center',
-    gap: 2,
+    justifyContent: 'center',
     paddingVertical: 4,
     borderRadius: 8,
   },
+  rangeStart: { borderTopLeftRadius: 24, borderBottomLeftRadius: 24 },
+  rangeEnd: { borderTopRightRadius: 24, borderBottomRightRadius: 24 },
   number: {
-    width: 38,
+    width: 36,
     maxWidth: '100%',
-    minHeight: 38,
+    minHeight: 36,
     justifyContent: 'center',
     borderRadius: 19,
     borderWidth: 1,

@@ -99,7 +99,9 @@ export function ScreenFrame({
           <Stack gap={0} grow>
             {!hideTitle && (
               <Text
-                preset={pushed || title.length > 20 ? 'section' : 'title'}
+                preset={
+                  title.length > 28 ? 'name' : pushed || title.length > 20 ? 'section' : 'title'
+                }
                 heading={1}
                 maxScale={1.3}
               >
@@ -107,7 +109,7 @@ export function ScreenFrame({
               </Text>
             )}
             {subtitle ? (
-              <Text preset="small" color="muted" maxScale={1.3}>
+              <Text preset="small" color="muted" maxScale={1.15}>
                 {subtitle}
               </Text>
             ) : null}

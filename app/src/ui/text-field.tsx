@@ -1,3 +1,4 @@
+import { cleanText, textLength } from '@tiffin/core';
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { describeField } from '../platform/accessibility';
@@ -33,7 +34,7 @@ export interface TextFieldProps
   icon?: IconName;
   /** A control or a unit after the value. */
   end?: ReactNode;
-  /** Shows a count against this limit. What is typed or pasted is never cut. */
+  /** Shows a count as the text nears this limit. What is typed or pasted is never cut. */
   limit?: number;
   /** More than one makes the field multiline. */
   lines?: number;
@@ -68,7 +69,10 @@ export function TextField({
       hint={hint}
       error={error}
       noteId={noteId}
-      counter={limit !== undefined && <Counter text={input.value} limit={limit} />}
+      counter={
+        limit !== undefined &&
+        input.value.length > limit / 2 && <Counter text={input.value} limit={limit} />
+      }
     >
       <Row
         style={[
@@ -113,7 +117,7 @@ export function TextField({
 }
 
 function Counter({ text, limit }: { text: string; limit: number }) {
-  const length = Array.from(text.trim().normalize('NFC')).length;
+  const length = textLength(cleanText(text));
   return (
     <Text preset="small" color={length > limit ? 'danger' : 'muted'}>{`${length}/${limit}`}</Text>
   );

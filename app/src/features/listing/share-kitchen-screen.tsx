@@ -38,7 +38,7 @@ function Poster({ kitchen }: { kitchen: ManagedKitchen }) {
         <Notice tone="pending" message={t('listing.shareNotListed')} />
       )}
       <Card style={{ alignItems: 'center' }}>
-        <Text preset="section" center>
+        <Text preset="section" maxScale={1.3} center>
           {listing.name}
         </Text>
         {/* Black on white in both themes, which every scanner reads. */}

@@ -6,7 +6,7 @@ import { useApiQuery } from '../../api/queries';
 import { mealIcons } from '../../components/meal-icons';
 import { Cutoff, MealLine } from '../../components/meal-line';
 import { SkipButton } from '../../components/skips';
-import { formatSlot } from '../../i18n/format';
+import { formatRelativeDay, formatSlot } from '../../i18n/format';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Divider, Row, Stack } from '../../ui/layout';
@@ -30,7 +30,13 @@ export function NextMeal({ request: { id, kitchenName } }: { request: PlanReques
     next?.state === 'skipped'
       ? meals.find((meal) => meal.cutoffAt > now && meal.state === 'due')
       : undefined;
-  const closed = meals.filter(({ state }) => state === 'closed');
+  const isOpenOn = (date: string) =>
+    meals.some((meal) => meal.date === date && meal.state !== 'closed');
+  const closed = meals
+    .filter(({ state }) => state === 'closed')
+    .map((slot) =>
+      isOpenOn(slot.date) ? formatSlot(slot, today) : formatRelativeDay(slot.date, today),
+    );
   if (!next && !cooking && closed.length === 0) return null;
 
   return (
@@ -85,7 +91,7 @@ export function NextMeal({ request: { id, kitchenName } }: { request: PlanReques
           <Divider />
           <Text preset="small" color="pending" style={{ padding: 16 }}>
             {t('plan.closedSoon', {
-              days: closed.map((slot) => formatSlot(slot, today)).join('; '),
+              days: [...new Set(closed)].join('; '),
             })}
           </Text>
         </>

@@ -23,7 +23,8 @@ export function PlanScreen(): ReactNode {
   const query = useRequest('diner', useParams<'Plan'>().id);
   return (
     <Screen
-      title={query.data?.kitchenName ?? t('common.tabs.MyPlan')}
+      title={t('common.tabs.MyPlan')}
+      subtitle={query.data?.kitchenName}
       onRefresh={() => refreshScope('diner')}
     >
       <QueryState query={query}>

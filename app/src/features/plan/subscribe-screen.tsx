@@ -30,6 +30,7 @@ import { Fact } from '../../ui/fact';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { choiceOf, planChoiceSchema, PlanPicker } from './plan-choice';
 import { StartDateField } from './start-date-field';
@@ -78,6 +79,7 @@ const schemaFor = (kitchen: Kitchen, today: IsoDate) =>
 function SubscribeForm({ kitchen, areas }: { kitchen: Kitchen; areas: Area[] }) {
   const { t } = useTranslation();
   const go = useGo();
+  const { largeText } = useTheme();
   const today = useToday();
   const schema = useMemo(() => schemaFor(kitchen, today), [kitchen, today]);
   const send = useApiMutation({
@@ -121,11 +123,9 @@ function SubscribeForm({ kitchen, areas }: { kitchen: Kitchen; areas: Area[] }) 
       subtitle={kitchen.name}
       footer={
         <>
-          {price !== undefined && (
+          {price !== undefined && !largeText && (
             <Row wrap spread style={{ rowGap: 0 }}>
-              <Text color="muted" maxScale={1.3}>
-                {t('common.mealsPerDay', { count: mealsPerDay })}
-              </Text>
+              <Text color="muted">{t('common.mealsPerDay', { count: mealsPerDay })}</Text>
               <Price amount={price} />
             </Row>
           )}

@@ -1,7 +1,7 @@
 export const listing = {
   intro: 'Already cook for others? List your kitchen free, with no account.',
   manageLink: 'Manage My Kitchen',
-  manageHint: 'Already listed? Open it with your code',
+  manageHint: 'Open yours with its code',
   about: 'Your kitchen',
   name: 'Kitchen name',
   phone: 'Contact phone',
