@@ -87,7 +87,7 @@ function AreaLine({
   return (
     <Card flush>
       <Row wrap gap={0} style={{ justifyContent: 'flex-end' }}>
-        <Stack style={{ flexGrow: 1, flexBasis: 150 * useTheme().fontScale }}>
+        <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 * useTheme().fontScale }}>
           <ListRow title={name} detail={detail} />
         </Stack>
         {children}
@@ -145,7 +145,9 @@ function AreaCard({
         <Confirm
           danger
           title={t('review.deactivateNamed', { name })}
-          message={t('review.wouldHide', { count: wouldHide })}
+          message={
+            wouldHide > 0 ? t('review.wouldHide', { count: wouldHide }) : t('review.wouldHideNone')
+          }
           confirmLabel={t('review.deactivate')}
           onConfirm={() => change.mutateAsync({ active: false })}
           onClose={close}

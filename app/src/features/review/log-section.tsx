@@ -1,12 +1,28 @@
+import type { ReviewAction } from '@tiffin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Answer } from '../../api/answers';
 import { usePagedQuery } from '../../api/queries';
 import { QueryList } from '../../components/query-list';
 import { formatInstant, formatPhone } from '../../i18n/format';
 import { EmptyState } from '../../ui/empty-state';
-import { Divider, Stack } from '../../ui/layout';
+import { Icon, type IconName } from '../../ui/icon';
+import { Divider, Row, Stack } from '../../ui/layout';
 import type { FrameProps } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
+import type { Color } from '../../ui/theme';
+
+const marks: Record<ReviewAction, { name: IconName; color: Color }> = {
+  approved: { name: 'check-circle', color: 'success' },
+  rejected: { name: 'ban', color: 'danger' },
+  hidden: { name: 'eye-off', color: 'danger' },
+  unhidden: { name: 'eye', color: 'success' },
+  reports_dismissed: { name: 'flag', color: 'muted' },
+  area_added: { name: 'pin', color: 'success' },
+  area_renamed: { name: 'edit', color: 'muted' },
+  area_deactivated: { name: 'pin', color: 'danger' },
+  area_reactivated: { name: 'pin', color: 'success' },
+};
 
 export function LogSection(frame: FrameProps): ReactNode {
   const { t } = useTranslation();
@@ -21,24 +37,42 @@ export function LogSection(frame: FrameProps): ReactNode {
       query={query}
       items={query.data}
       keyOf={({ id }) => id}
-      renderItem={({ action, subject, note, reviewerPhone, createdAt }) => (
-        <Stack>
-          <Stack gap={0}>
-            <Text style={{ fontWeight: '500' }}>{t(`review.action.${action}`, { subject })}</Text>
-            {note ? (
-              <Text preset="small">
-                {action === 'area_renamed' ? t('review.was', { value: note }) : note}
-              </Text>
-            ) : null}
-            <Text
-              preset="small"
-              color="muted"
-            >{`${formatInstant(Date.parse(createdAt))} · ${reviewerPhone ? formatPhone(reviewerPhone) : t('review.operator')}`}</Text>
-          </Stack>
-          <Divider />
-        </Stack>
-      )}
+      renderItem={(entry) => <LogEntry {...entry} />}
       empty={<EmptyState drawing="calendar" title={t('review.logEmpty')} />}
     />
+  );
+}
+
+function LogEntry({
+  action,
+  subject,
+  note,
+  reviewerPhone,
+  createdAt,
+}: Answer<'/review/log'>['entries'][number]) {
+  const { t } = useTranslation();
+  return (
+    <Stack>
+      <Row gap={12} align="flex-start">
+        <Icon {...marks[action]} size={22} />
+        <Stack gap={0} grow>
+          <Text style={{ fontWeight: '500' }}>{t(`review.action.${action}`, { subject })}</Text>
+          {note ? (
+            <Text preset="small">
+              {action === 'area_renamed' ? t('review.was', { value: note }) : note}
+            </Text>
+          ) : null}
+          <Row wrap spread style={{ rowGap: 0 }}>
+            <Text preset="small" color="muted">
+              {formatInstant(Date.parse(createdAt))}
+            </Text>
+            <Text preset="small" color="muted">
+              {reviewerPhone ? formatPhone(reviewerPhone) : t('review.operator')}
+            </Text>
+          </Row>
+        </Stack>
+      </Row>
+      <Divider />
+    </Stack>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '../../api/queries';
 import { QueryList } from '../../components/query-list';
 import { formatInstant } from '../../i18n/format';
 import { Card } from '../../ui/card';
@@ -9,14 +8,11 @@ import { Row, Stack } from '../../ui/layout';
 import type { FrameProps } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
 import { ReviewedListing } from './reviewed-listing';
+import { useQueue } from './review-api';
 
 export function QueueSection(frame: FrameProps): ReactNode {
   const { t } = useTranslation();
-  const query = usePagedQuery({
-    key: ['reviewer', 'queue'],
-    call: (api, after) => api.GET('/review/queue', { params: { query: { after } } }),
-    items: (page) => page.listings,
-  });
+  const query = useQueue();
   return (
     <QueryList
       {...frame}

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Answer } from '../../api/answers';
 import { useApiMutation } from '../../api/mutations';
-import { usePagedQuery } from '../../api/queries';
 import { toastError } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
@@ -16,14 +14,11 @@ import { Notice } from '../../ui/notice';
 import type { FrameProps } from '../../ui/screen-frame';
 import { showToast } from '../../ui/toast';
 import { HideButton } from './hide-button';
+import { useReports, type Report } from './review-api';
 
 export function ReportsSection(frame: FrameProps): ReactNode {
   const { t } = useTranslation();
-  const query = usePagedQuery({
-    key: ['reviewer', 'reports'],
-    call: (api, after) => api.GET('/review/reports', { params: { query: { after } } }),
-    items: (page) => page.reports,
-  });
+  const query = useReports();
   return (
     <QueryList
       {...frame}
@@ -36,7 +31,7 @@ export function ReportsSection(frame: FrameProps): ReactNode {
   );
 }
 
-function ReportCard({ report }: { report: Answer<'/review/reports'>['reports'][number] }) {
+function ReportCard({ report }: { report: Report }) {
   const { t } = useTranslation();
   const go = useGo();
   const { kitchenId: id, kitchenName: name, note } = report;
@@ -48,7 +43,7 @@ function ReportCard({ report }: { report: Answer<'/review/reports'>['reports'][n
     onError: toastError,
   });
   return (
-    <Card style={{ paddingTop: 4 }}>
+    <Card testID="report" style={{ paddingTop: 4 }}>
       <ListRow
         bare
         title={name}

@@ -8,6 +8,7 @@ import { LogSection } from './log-section';
 import { OverviewSection } from './overview-section';
 import { QueueSection } from './queue-section';
 import { ReportsSection } from './reports-section';
+import { useQueue, useReports } from './review-api';
 
 const sections = [
   ['queue', QueueSection],
@@ -23,13 +24,21 @@ export function ReviewScreen(): ReactNode {
   const go = useGo();
   const asked = useParams<'Review'>()?.section;
   const [current, Section] = sections.find(([name]) => name === asked) ?? sections[0];
+  const waiting: Record<string, number | undefined> = {
+    queue: useQueue().data?.length,
+    reports: useReports().data?.length,
+  };
   return (
     <Section
       title={t('common.tabs.Review')}
       toolbar={
         <SectionTabs
           label={t('review.sectionsLabel')}
-          tabs={sections.map(([value]) => ({ value, label: t(`review.sections.${value}`) }))}
+          tabs={sections.map(([value]) => ({
+            value,
+            label: t(`review.sections.${value}`),
+            count: waiting[value],
+          }))}
           value={current}
           onChange={(section) => go.tab('Review', { section })}
         />

@@ -11,7 +11,7 @@ import { TextSheet } from '../../components/text-sheet';
 import { WriteButton } from '../../components/write-button';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
+import { Divider, Row } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
 import { ListingChanges } from './listing-changes';
 import { useAllAreas, type Reviewed } from './review-api';
@@ -24,7 +24,9 @@ export function ReviewedListing({ kitchen }: { kitchen: Reviewed }): ReactNode {
   const pending = kitchen.status === 'pending';
   return (
     <>
-      {pending && live && <ListingChanges before={live} after={listing} areas={areas} />}
+      {live && kitchen.status !== 'approved' && (
+        <ListingChanges before={live} after={listing} areas={areas} />
+      )}
       <Row wrap>
         {!phoneVerified && <Badge tone="pending" icon="call" label={t('review.notVerified')} />}
         {!listing.fssaiNumber && <Badge tone="pending" icon="shield" label={t('review.noFssai')} />}
@@ -33,7 +35,12 @@ export function ReviewedListing({ kitchen }: { kitchen: Reviewed }): ReactNode {
         )}
       </Row>
       <WarningNotices {...listingWarnings(listing)} />
-      {pending && live && <Decision kitchen={kitchen} />}
+      {pending && live && (
+        <>
+          <Decision kitchen={kitchen} />
+          <Divider />
+        </>
+      )}
       <ListingView
         listing={listing}
         areaNames={areaNames(areas, listing.areaIds)}

@@ -12,7 +12,7 @@ export const review = {
   queueEmpty: 'Nothing to review',
   queueEmptyMessage: 'New listings and edits will appear here.',
   isNew: 'New listing',
-  isEdit: 'Edit',
+  isEdit: 'Edited listing',
   submitted: 'Sent {{time}}',
   changes: 'What changed in {{name}}',
   was: 'Was: {{value}}',
@@ -62,6 +62,7 @@ export const review = {
     'This hides {{count}} kitchen that serves no other area. You can reactivate it later.',
   wouldHide_other:
     'This hides {{count}} kitchens that serve no other area. You can reactivate it later.',
+  wouldHideNone: 'No kitchen would be hidden. You can reactivate it later.',
   suggestions: 'Suggested areas',
   suggestedTimes_one: 'Suggested {{count}} time',
   suggestedTimes_other: 'Suggested {{count}} times',
