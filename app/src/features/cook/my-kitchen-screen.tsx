@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWaitingCount } from '../../api/cook-requests';
 import { useNearSheets } from '../../api/cook-sheet';
 import { refreshScope } from '../../api/query-client';
+import { LanguageButton } from '../../components/language-button';
 import { useGo, useParams } from '../../components/routes';
 import { SectionTabs } from '../../ui/section-tabs';
 import { CustomersSection } from './customers-section';
@@ -31,6 +32,7 @@ export function MyKitchenScreen(): ReactNode {
     <View
       title={t('common.tabs.MyKitchen')}
       subtitle={kitchenName}
+      actions={<LanguageButton />}
       onRefresh={() => refreshScope('owner')}
       toolbar={
         <SectionTabs

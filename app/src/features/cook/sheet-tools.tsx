@@ -14,7 +14,8 @@ import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
-import { sheetHtml, sheetText } from './sheet-export';
+import { sheetText } from './sheet-export';
+import { sheetHtml } from './sheet-print';
 import { WeekSheet } from './week-sheet';
 
 async function saveCsv(id: string, date: string) {
