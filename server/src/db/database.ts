@@ -1,7 +1,8 @@
-import { Kysely, type Transaction } from 'kysely';
+import { Kysely, SqliteAdapter, type Transaction } from 'kysely';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { faultOf } from './faults';
+import { commitInGroup } from './group-commit';
 import { sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
 
@@ -38,4 +39,8 @@ export async function patiently<T>(work: () => Promise<T>): Promise<T> {
 
 /** Every write goes through here. `work` may run again, so it must touch nothing but `trx`. */
 export const transact = <T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<T> =>
-  patiently(() => db.transaction().execute(work));
+  patiently(() =>
+    db.getExecutor().adapter instanceof SqliteAdapter
+      ? commitInGroup(db, work)
+      : db.transaction().execute(work),
+  );

@@ -11,19 +11,28 @@ interface Paging {
   size?: number;
 }
 
-export async function readPage<DB, Table extends keyof DB, Row extends { id: string }>(
+/** Asks for one row more than the page, which shows whether another page follows. */
+export function paged<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   { by, after, oldestFirst = false, size = pageSize }: Paging,
-): Promise<{ rows: Row[]; next: string | null }> {
+): SelectQueryBuilder<DB, Table, Row> {
   const id = sql.ref<string>(by);
   const rest = after === undefined ? query : query.where(id, oldestFirst ? '>' : '<', after);
-  // One row more than the page shows whether another page follows.
-  const rows = (await rest
-    .orderBy(id, oldestFirst ? 'asc' : 'desc')
-    .limit(size + 1)
-    .execute()) as Row[];
-  return {
-    rows: rows.slice(0, size),
-    next: rows.length > size ? (rows[size - 1]?.id ?? null) : null,
-  };
+  // SQLite plans a query again on every run if its limit is a parameter.
+  return rest.orderBy(id, oldestFirst ? 'asc' : 'desc').limit(sql.lit(size + 1));
 }
+
+interface Page<Row> {
+  rows: Row[];
+  next: string | null;
+}
+
+export const pageOf = <Row extends { id: string }>(rows: Row[], size = pageSize): Page<Row> => ({
+  rows: rows.slice(0, size),
+  next: rows.length > size ? (rows[size - 1]?.id ?? null) : null,
+});
+
+export const readPage = async <DB, Table extends keyof DB, Row extends { id: string }>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  paging: Paging,
+): Promise<Page<Row>> => pageOf((await paged(query, paging).execute()) as Row[], paging.size);

@@ -4,7 +4,9 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const compressors = {
   br: (bytes: Buffer) =>
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } }),
+    promisify(brotliCompress)(bytes, {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 18 },
+    }),
   gzip: (bytes: Buffer) => promisify(gzip)(bytes),
 };
 export type Encoding = keyof typeof compressors;
@@ -21,7 +23,10 @@ export class StoredJson {
   }
 
   compressed(encoding: Encoding): Promise<Buffer> {
-    return (this.#compressed[encoding] ??= compressors[encoding](this.bytes));
+    // Copied, since zlib's result holds on to a whole 16 KB block.
+    return (this.#compressed[encoding] ??= compressors[encoding](this.bytes).then((bytes) =>
+      Buffer.from(bytes),
+    ));
   }
 }
 

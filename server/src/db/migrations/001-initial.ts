@@ -43,6 +43,7 @@ create table "attempts" (
   "expiresAt" bigint not null,
   primary key ("key", "turn")
 );
+create index "attempts_counted" on "attempts" ("key", "counted", "turn");
 
 create table "idempotencyKeys" (
   "hash" text primary key,

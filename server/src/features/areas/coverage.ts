@@ -1,11 +1,12 @@
 import type { Context } from '../../context';
+import { catalogueCache } from '../catalogue/cache';
 import { listedCards } from '../catalogue/catalogue';
 import { allAreas, type Area } from './areas';
 
+type Coverage = (Area & { kitchens: number; wouldHide: number })[];
+
 /** Each area with its listed kitchens, and how many of those serve nowhere else. */
-export async function areaCoverage(
-  ctx: Context,
-): Promise<(Area & { kitchens: number; wouldHide: number })[]> {
+async function countKitchens(ctx: Context): Promise<Coverage> {
   const areas = new Map(
     (await allAreas(ctx.db)).map((area) => [area.id, { ...area, kitchens: 0, wouldHide: 0 }]),
   );
@@ -17,3 +18,8 @@ export async function areaCoverage(
   }
   return [...areas.values()];
 }
+
+const remember = catalogueCache<Coverage>(1, () => 1);
+
+export const areaCoverage = (ctx: Context): Promise<Coverage> =>
+  remember(ctx, 'all', () => countKitchens(ctx));

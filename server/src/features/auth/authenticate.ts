@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import type { Access, Callers, Diner, Owner } from '../../http/route';
 import { Refusal } from '../../refusal';
 import { ownApp, readToken } from './tokens';
@@ -14,13 +15,16 @@ const tokenTypes: Record<Exclude<Access, 'anyone'>, string[]> = {
   phoneHolder: ['phone'],
 };
 
-async function findDiner(db: Db, sessionId: string): Promise<Diner | undefined> {
-  const row = await db
+const readSession = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'phone', 'isReviewer', 'expiresAt'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+    .where('sessions.id', '=', sessionId),
+);
+
+async function findDiner(db: Db, sessionId: string): Promise<Diner | undefined> {
+  const [row] = await readSession(db, { sessionId });
   return (
     row && {
       kind: 'diner',

@@ -1,13 +1,14 @@
 import { dayOf, lowestPrice, matchesFilter, type KitchenFilter } from '@tiffin/core';
 import { today, type Context } from '../../context';
 import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
 import { StoredJson } from '../../http/answers';
 import { notFound } from '../../refusal';
 import { activeAreas } from '../areas/areas';
 import { cutoffsOf } from '../listings/kitchens';
 import { activeAreaIds, listingColumns, toListing } from '../listings/revisions';
 import { catalogueCache } from './cache';
-import { isListed } from './listed';
+import { isListed, isListedOrPaused } from './listed';
 import type { Card, KitchenDetail } from './wire';
 
 const liveKitchens = (db: Db) =>
@@ -16,13 +17,20 @@ const liveKitchens = (db: Db) =>
     .innerJoin('revisions', 'revisions.id', 'kitchens.liveRevisionId')
     .select(['kitchens.id', 'full', ...listingColumns, activeAreaIds]);
 
-/** The live listing with its active areas, if the kitchen passes `visible`. */
-export async function liveKitchen(db: Db, id: string, visible = isListed): Promise<KitchenDetail> {
-  const row = await liveKitchens(db)
+const readLive = prepared((db, { id, evenIfPaused }: { id: string; evenIfPaused?: true }) =>
+  liveKitchens(db)
     .select(['cutoffs', 'verifiedPhone'])
     .where('kitchens.id', '=', id)
-    .where(visible)
-    .executeTakeFirst();
+    .where(evenIfPaused ? isListedOrPaused : isListed),
+);
+
+/** The live listing of a listed kitchen, with its active areas. */
+export async function liveKitchen(
+  db: Db,
+  id: string,
+  options?: { evenIfPaused: true },
+): Promise<KitchenDetail> {
+  const [row] = await readLive(db, { id, ...options });
   if (!row) throw notFound();
   return {
     id,

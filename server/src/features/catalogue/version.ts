@@ -2,6 +2,7 @@ import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { today, type Context } from '../../context';
 import { stateFor } from '../../state-for';
 import type { Trx } from '../../db/database';
+import { prepared } from '../../db/prepared';
 
 /** Call in every transaction that changes what the public sees. */
 export async function touchCatalogue(trx: Trx): Promise<void> {
@@ -10,6 +11,8 @@ export async function touchCatalogue(trx: Trx): Promise<void> {
     .set((eb) => ({ catalogueVersion: eb('catalogueVersion', '+', 1) }))
     .execute();
 }
+
+const readVersion = prepared((db) => db.selectFrom('service').select('catalogueVersion'));
 
 const waiting = stateFor((): { read?: Promise<string> } => ({}));
 
@@ -21,10 +24,7 @@ export function catalogueEdition(ctx: Context): Promise<string> {
   const turn = waiting(ctx);
   return (turn.read ??= endOfTurn().then(async () => {
     turn.read = undefined;
-    const { catalogueVersion } = await ctx.db
-      .selectFrom('service')
-      .select('catalogueVersion')
-      .executeTakeFirstOrThrow();
-    return `${today(ctx)}/${catalogueVersion}`;
+    const [service] = await readVersion(ctx.db, {});
+    return `${today(ctx)}/${String(service?.catalogueVersion)}`;
   }));
 }

@@ -1,5 +1,8 @@
 import type { ErrorCode } from '@tiffin/core';
+import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database';
+import { prepared } from '../../db/prepared';
+import type { Tables } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import type { Policy } from './policies';
 
@@ -10,17 +13,28 @@ export interface Attempt {
 
 const keyOf = (policy: Policy, subject: string): string => `${policy.name}:${subject}`;
 
+const latest = (db: Db, key: string) =>
+  db
+    .selectFrom('attempts')
+    .select(['turn', 'at'])
+    .where('key', '=', key)
+    .orderBy('turn', 'desc')
+    .limit(sql.lit(1));
+const lastTurn = prepared((db, { key }: { key: string }) => latest(db, key));
+const earlierCounted = prepared((db, { key, skip }: { key: string; skip: number }) =>
+  latest(db, key).where('counted', '=', 1).offset(skip),
+);
+const takeTurn = prepared((db, row: Tables['attempts']) =>
+  db
+    .insertInto('attempts')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(['key', 'turn']),
+);
+
 /** The time of the `nth` most recent attempt that counts. */
 async function timeOf(db: Db, key: string, nth: number): Promise<number> {
-  const row = await db
-    .selectFrom('attempts')
-    .select('at')
-    .where('key', '=', key)
-    .where('counted', '=', 1)
-    .orderBy('turn', 'desc')
-    .limit(1)
-    .offset(nth - 1)
-    .executeTakeFirst();
+  const [row] = await earlierCounted(db, { key, skip: nth - 1 });
   return row?.at ?? -Infinity;
 }
 
@@ -48,21 +62,16 @@ async function count(
   const key = keyOf(policy, subject);
   const keptMs = Math.max(...policy.windows.map(({ ms }) => ms)) * (policy.locksOut ? 2 : 1);
   for (;;) {
-    const last = await trx
-      .selectFrom('attempts')
-      .select('turn')
-      .where('key', '=', key)
-      .orderBy('turn', 'desc')
-      .limit(1)
-      .executeTakeFirst();
+    const [last] = await lastTurn(trx, { key });
     const waitMs = last ? (await opensAt(trx, policy, key)) - now : 0;
     if (waitMs > 0) return { waitMs };
-    const attempt = await trx
-      .insertInto('attempts')
-      .values({ key, turn: (last?.turn ?? 0) + 1, at: now, counted: 1, expiresAt: now + keptMs })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning(['key', 'turn'])
-      .executeTakeFirst();
+    const [attempt] = await takeTurn(trx, {
+      key,
+      turn: (last?.turn ?? 0) + 1,
+      at: now,
+      counted: 1,
+      expiresAt: now + keptMs,
+    });
     if (attempt) return attempt;
   }
 }

@@ -2,7 +2,22 @@ import { hourMs } from '@tiffin/core';
 import type { Context } from '../../context';
 import type { Trx } from '../../db/database';
 import { newId } from '../../db/ids';
+import { prepared } from '../../db/prepared';
 import { keyedHash } from '../../keys';
+
+const claim = prepared(
+  (
+    db,
+    { hash, now, ...row }: { hash: string; now: number; createdId: string; expiresAt: number },
+  ) =>
+    db
+      .insertInto('idempotencyKeys')
+      .values({ hash, ...row })
+      .onConflict((conflict) =>
+        conflict.column('hash').doUpdateSet(row).where('idempotencyKeys.expiresAt', '<=', now),
+      )
+      .returning('hash'),
+);
 
 /**
  * The id for a new row, or the id that the same call got within the hour. `call` is the action,
@@ -17,18 +32,12 @@ export async function claimId(
   const id = newId();
   if (!key) return { id, replayed: false };
   const hash = keyedHash(ctx.keys, 'idempotency', key, JSON.stringify(call)).toString('base64url');
-  const claim = { createdId: id, expiresAt: ctx.now() + hourMs };
-  const claimed = await trx
-    .insertInto('idempotencyKeys')
-    .values({ hash, ...claim })
-    .onConflict((conflict) =>
-      conflict
-        .column('hash')
-        .doUpdateSet(claim)
-        .where('idempotencyKeys.expiresAt', '<=', ctx.now()),
-    )
-    .returning('hash')
-    .executeTakeFirst();
+  const [claimed] = await claim(trx, {
+    hash,
+    now: ctx.now(),
+    createdId: id,
+    expiresAt: ctx.now() + hourMs,
+  });
   if (claimed) return { id, replayed: false };
   const earlier = await trx
     .selectFrom('idempotencyKeys')

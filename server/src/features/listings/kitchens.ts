@@ -3,6 +3,7 @@ import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../../context';
 import { transact, type Db, type Trx } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { prepared } from '../../db/prepared';
 import { notFound } from '../../refusal';
 
 export type Kitchen = Selectable<Tables['kitchens']>;
@@ -13,17 +14,23 @@ export const cutoffsOf = (kitchen: Pick<Kitchen, 'cutoffs'>): Cutoffs =>
 export const findKitchen = (db: Db, id: string): Promise<Kitchen> =>
   db.selectFrom('kitchens').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
 
+const touch = prepared((db, { id }: { id: string }) =>
+  db
+    .updateTable('kitchens')
+    .set((eb) => ({ updatedAt: eb.ref('updatedAt') }))
+    .where('id', '=', id)
+    .returningAll(),
+);
+
 /**
  * Holds the kitchen's row until the transaction ends, by an update that changes nothing. Every
  * write to a kitchen or its plans starts here, so they take turns on either engine.
  */
-export const lockKitchen = (trx: Trx, id: string): Promise<Kitchen> =>
-  trx
-    .updateTable('kitchens')
-    .set((eb) => ({ updatedAt: eb.ref('updatedAt') }))
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow(notFound);
+export async function lockKitchen(trx: Trx, id: string): Promise<Kitchen> {
+  const [kitchen] = await touch(trx, { id });
+  if (!kitchen) throw notFound();
+  return kitchen;
+}
 
 /** One transaction on a kitchen that has not been removed. */
 export const withKitchen = <T>(

@@ -3,7 +3,6 @@ import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { readPage } from '../../db/paging';
 import { toInstant } from '../../http/wire';
-import { isListedOrPaused } from '../catalogue/listed';
 import { liveKitchen } from '../catalogue/catalogue';
 import { countOrRefuse } from '../limits/counters';
 import { policies } from '../limits/policies';
@@ -22,7 +21,7 @@ export const reportKitchen = (
   report: Report,
 ): Promise<void> =>
   withKitchen(ctx, kitchenId, async (trx) => {
-    await liveKitchen(trx, kitchenId, isListedOrPaused);
+    await liveKitchen(trx, kitchenId, { evenIfPaused: true });
     await countOrRefuse(trx, policies.reports, userId, ctx.now(), 'rate_limited');
     await trx
       .insertInto('reports')

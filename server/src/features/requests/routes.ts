@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { route } from '../../http/route';
 import { pageQuery } from '../../http/wire';
 import { liveKitchen } from '../catalogue/catalogue';
-import { isListedOrPaused } from '../catalogue/listed';
 import { kitchenDetail } from '../catalogue/wire';
 import { acceptRequest, cancelRequest, declineRequest } from './decide';
 import { findRequest } from './rows';
@@ -115,7 +114,9 @@ export const requestRoutes = [
       answer: kitchenDetail,
     },
     async (ctx, { caller, id }) =>
-      liveKitchen(ctx.db, (await findRequest(ctx.db, caller, id)).kitchenId, isListedOrPaused),
+      liveKitchen(ctx.db, (await findRequest(ctx.db, caller, id)).kitchenId, {
+        evenIfPaused: true,
+      }),
   ),
   route(
     'POST /requests/:id/change',

@@ -26,18 +26,25 @@ export const endingOn = (lastDay: IsoDate): RequestChanges => ({
   closedOn: lastDay,
 });
 
+export type Holder = { userId: string } | { kitchenId: string };
+
+export const holderOf = (party: Party): Holder =>
+  party.kind === 'diner' ? { userId: party.user.id } : { kitchenId: party.kitchenId };
+
 /** The condition that a request is this party's own. Anyone else's is 404. */
-export const belongsTo = (party: Party): ['requests.userId' | 'requests.kitchenId', '=', string] =>
-  party.kind === 'diner'
-    ? ['requests.userId', '=', party.user.id]
-    : ['requests.kitchenId', '=', party.kitchenId];
+export const belongsTo = (
+  holder: Holder,
+): ['requests.userId' | 'requests.kitchenId', '=', string] =>
+  'userId' in holder
+    ? ['requests.userId', '=', holder.userId]
+    : ['requests.kitchenId', '=', holder.kitchenId];
 
 export const findRequest = (db: Db, party: Party, id: string): Promise<RequestRow> =>
   db
     .selectFrom('requests')
     .selectAll()
     .where('id', '=', id)
-    .where(...belongsTo(party))
+    .where(...belongsTo(holderOf(party)))
     .executeTakeFirstOrThrow(notFound);
 
 /** One transaction on a request, read afresh once its kitchen is held. */

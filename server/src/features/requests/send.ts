@@ -16,9 +16,9 @@ import type { Insertable } from 'kysely';
 import { today, type Context } from '../../context';
 import type { Trx } from '../../db/database';
 import type { Tables } from '../../db/tables';
+import { prepared } from '../../db/prepared';
 import { invalid, Refusal } from '../../refusal';
 import { liveKitchen } from '../catalogue/catalogue';
-import { isListedOrPaused } from '../catalogue/listed';
 import { claimId } from '../limits/idempotency';
 import { withKitchen, type Kitchen } from '../listings/kitchens';
 import { tellCookOfRequest } from '../notices/notices';
@@ -58,24 +58,48 @@ function priced(
 }
 
 /** The unique indexes refuse a second open request, and a second proposed change. */
+const insertOnce = prepared((db, row: Insertable<Tables['requests']>) =>
+  db
+    .insertInto('requests')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
+);
+
+const earlierRequests = prepared(
+  (db, { userId, kitchenId }: { userId: string; kitchenId: string }) =>
+    db
+      .selectFrom('requests')
+      .select(['status', 'startDate', 'lastDay'])
+      .where('userId', '=', userId)
+      .where('kitchenId', '=', kitchenId),
+);
+
+const countDemand = prepared((db, cell: { week: IsoDate; areaId: string }) =>
+  db
+    .insertInto('demand')
+    .values({ ...cell, requests: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['week', 'areaId'])
+        .doUpdateSet((eb) => ({ requests: eb('demand.requests', '+', 1) })),
+    ),
+);
+
 async function insertPending(
   ctx: Context,
   trx: Trx,
   kitchen: Kitchen,
   request: Omit<Insertable<Tables['requests']>, 'kitchenId' | 'status' | 'createdAt' | 'updatedAt'>,
 ): Promise<void> {
-  await trx
-    .insertInto('requests')
-    .values({
-      ...request,
-      kitchenId: kitchen.id,
-      status: 'pending',
-      createdAt: ctx.now(),
-      updatedAt: ctx.now(),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new Refusal('duplicate_request'));
+  const [inserted] = await insertOnce(trx, {
+    ...request,
+    kitchenId: kitchen.id,
+    status: 'pending',
+    createdAt: ctx.now(),
+    updatedAt: ctx.now(),
+  });
+  if (!inserted) throw new Refusal('duplicate_request');
   await tellCookOfRequest(ctx, trx, kitchen);
 }
 
@@ -86,13 +110,7 @@ async function checkNoOverlap(
   userId: string,
   { kitchenId, startDate }: NewRequest,
 ): Promise<void> {
-  const earlier = await trx
-    .selectFrom('requests')
-    .select(['status', 'startDate', 'lastDay'])
-    .where('userId', '=', userId)
-    .where('kitchenId', '=', kitchenId)
-    .execute();
-  for (const request of earlier) {
+  for (const request of await earlierRequests(trx, { userId, kitchenId })) {
     const status = statusOn(request, today(ctx));
     if (status === 'pending' || status === 'accepted' || (request.lastDay ?? '') >= startDate)
       throw new Refusal('duplicate_request');
@@ -126,15 +144,7 @@ export const sendRequest = (
       name,
       ...plan,
     });
-    await trx
-      .insertInto('demand')
-      .values({ week: mondayOf(today(ctx)), areaId, requests: 1 })
-      .onConflict((conflict) =>
-        conflict
-          .columns(['week', 'areaId'])
-          .doUpdateSet((eb) => ({ requests: eb('demand.requests', '+', 1) })),
-      )
-      .execute();
+    await countDemand(trx, { week: mondayOf(today(ctx)), areaId });
     return id;
   });
 
@@ -150,7 +160,7 @@ export const proposeChange = (
     const { id, replayed } = await claimId(ctx, trx, idempotencyKey, ['change', planId, choice]);
     if (replayed) return id;
     if (running.status !== 'accepted') throw new Refusal('not_running');
-    const plan = priced(await liveKitchen(trx, kitchen.id, isListedOrPaused), choice);
+    const plan = priced(await liveKitchen(trx, kitchen.id, { evenIfPaused: true }), choice);
     if (plan.meals === running.meals && plan.monthlyPrice === running.monthlyPrice)
       throw invalid('meals', 'plan_unchanged');
 

@@ -9,7 +9,8 @@ import {
 import * as v from 'valibot';
 import { today, type Context } from '../../context';
 import type { Db } from '../../db/database';
-import { readPage } from '../../db/paging';
+import { paged, pageOf } from '../../db/paging';
+import { prepared } from '../../db/prepared';
 import {
   date,
   flag,
@@ -24,7 +25,7 @@ import {
 } from '../../http/wire';
 import { notFound } from '../../refusal';
 import { isListedOrPaused } from '../catalogue/listed';
-import { belongsTo, mealsOf, type Party, type RequestRow } from './rows';
+import { belongsTo, holderOf, mealsOf, type Holder, type Party, type RequestRow } from './rows';
 
 export const requestView = named(
   'Request',
@@ -69,7 +70,7 @@ export function contactForOwner(
     : { phone: null, address: null };
 }
 
-const requestsOf = (db: Db, party: Party) =>
+const requestsOf = (db: Db, holder: Holder) =>
   db
     .selectFrom('requests')
     .innerJoin('kitchens', 'kitchens.id', 'requests.kitchenId')
@@ -89,7 +90,7 @@ const requestsOf = (db: Db, party: Party) =>
       'users.phone as userPhone',
     ])
     .select((eb) => eb.parens(isListedOrPaused(eb)).as('kitchenListed'))
-    .where(...belongsTo(party));
+    .where(...belongsTo(holder));
 type Requests = ReturnType<typeof requestsOf>;
 
 function toView(
@@ -102,7 +103,19 @@ function toView(
       ? contactForOwner(row, row.hiddenNote !== null, day)
       : { phone: row.userPhone, address: row.addressNotes };
   return {
-    ...row,
+    id: row.id,
+    userId: row.userId,
+    kitchenId: row.kitchenId,
+    kitchenName: row.kitchenName,
+    name: row.name,
+    mealsPerDay: row.mealsPerDay,
+    monthlyPrice: row.monthlyPrice,
+    startDate: row.startDate,
+    lastDay: row.lastDay,
+    areaId: row.areaId,
+    areaName: row.areaName,
+    declineReason: row.declineReason,
+    replacesId: row.replacesId,
     kitchenPhone: row.contactPhone,
     kitchenListed: Boolean(row.kitchenListed),
     dinerPhone: contact.phone,
@@ -114,18 +127,20 @@ function toView(
   };
 }
 
+const readOne = prepared((db, values: Holder & { id: string }) =>
+  requestsOf(db, values).where('requests.id', '=', values.id),
+);
+
 export async function viewRequest(ctx: Context, party: Party, id: string): Promise<RequestView> {
-  const row = await requestsOf(ctx.db, party)
-    .where('requests.id', '=', id)
-    .executeTakeFirstOrThrow(notFound);
+  const [row] = await readOne(ctx.db, { id, ...holderOf(party) });
+  if (!row) throw notFound();
   return toView(row, party, today(ctx));
 }
 
 export const requestGroups = ['waiting', 'running', 'past'] as const;
 type Group = (typeof requestGroups)[number];
 
-function inGroup(requests: Requests, group: Group | undefined, day: IsoDate): Requests {
-  if (group === undefined) return requests.where('requests.userId', 'is not', null);
+function inGroup(requests: Requests, group: Group, day: IsoDate): Requests {
   return requests.where((eb) => {
     const waiting = eb('requests.status', '=', 'pending').and(
       'startDate',
@@ -139,6 +154,15 @@ function inGroup(requests: Requests, group: Group | undefined, day: IsoDate): Re
   });
 }
 
+const by = 'requests.id';
+
+const readDiners = prepared((db, values: Holder & { after?: string }) =>
+  paged(requestsOf(db, values).where('requests.userId', 'is not', null), {
+    by,
+    after: values.after,
+  }),
+);
+
 /** Newest first. A `group` brings in the kitchen's regulars too. */
 export async function listRequests(
   ctx: Context,
@@ -146,9 +170,11 @@ export async function listRequests(
   { group, after }: { group?: Group; after?: string },
 ): Promise<RequestPage> {
   const day = today(ctx);
-  const { rows, next } = await readPage(inGroup(requestsOf(ctx.db, party), group, day), {
-    by: 'requests.id',
-    after,
-  });
+  const holder = holderOf(party);
+  const { rows, next } = pageOf(
+    await (group
+      ? paged(inGroup(requestsOf(ctx.db, holder), group, day), { by, after }).execute()
+      : readDiners(ctx.db, { after, ...holder })),
+  );
   return { requests: rows.map((row) => toView(row, party, day)), next };
 }
