@@ -33,8 +33,13 @@ export function SectionTabs<T extends string>({
 }: Props<T>): ReactNode {
   const { colors } = useTheme();
   const scroller = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const offset = offsets[value] ?? 0;
+  // Widths, since on the web onLayout does not report a tab that has only moved.
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const before = tabs.slice(
+    0,
+    tabs.findIndex((tab) => tab.value === value),
+  );
+  const offset = before.reduce((sum, tab) => sum + (widths[tab.value] ?? 0), 0);
   useEffect(() => {
     scroller.current?.scrollTo({ x: Math.max(0, offset - 96), animated: false });
   }, [offset]);
@@ -60,7 +65,7 @@ export function SectionTabs<T extends string>({
                 onChange(tab.value);
               }}
               onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((known) => ({ ...known, [tab.value]: layout.x }))
+                setWidths((known) => ({ ...known, [tab.value]: layout.width }))
               }
               style={[styles.tab, { borderColor: chosen ? colors.accent : 'transparent' }]}
             >
