@@ -36,4 +36,4 @@ export const signedInAs = (page: Page, { token, id, phone, isReviewer }) =>
 
 /** Takes `city.listedKitchen()` or `city.submittedKitchen()`. */
 export const rememberKitchen = async (page: Page, { id, token, deviceToken }) =>
-  store(page, 'owner', { kitchenId: id, token: await token(), deviceToken, remembered: true });
+  store(page, 'owner', { kitchenId: id, token: await token(), deviceToken });

@@ -42,6 +42,9 @@ function open(file: string): Sqlite.Database {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = FAST');
+  sqlite.pragma('temp_store = MEMORY');
+  // A longer log lets a busy page be copied back once, not after every few commits.
+  sqlite.pragma('wal_autocheckpoint = 8000');
   // Waiting here would stop the event loop, so `transact` waits instead.
   sqlite.pragma('busy_timeout = 1');
   return sqlite;

@@ -1,4 +1,5 @@
 import { addDays, dayMs } from '@tiffin/core';
+import { sql } from 'kysely';
 import { today, type Context } from '../context';
 import { transact, type Trx } from '../db/database';
 import { expireRequests } from '../features/requests/moves';
@@ -25,7 +26,7 @@ export async function keepHouse(ctx: Context): Promise<void> {
         .updateTable('requests')
         .set({ addressNotes: '' })
         .where('closedOn', '<=', longAgo)
-        .where('addressNotes', '!=', '')
+        .where('addressNotes', '!=', sql.lit(''))
         .execute(),
   ];
   for (const chore of chores) await transact(ctx.db, chore);
