@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { prefetchBrowse } from './api/kitchens';
 import { queryClient } from './api/query-client';
 import { ownerSession } from './api/sessions';
 import { startApi } from './api/start';
@@ -15,8 +16,11 @@ import { ThemeProvider } from './ui/theme';
 
 async function start() {
   adoptNewBuild();
-  await Promise.all([startI18n(), startApi()]);
+  const language = startI18n();
+  await startApi();
   if (ownerSession.get()) landOn('/my-kitchen');
+  else prefetchBrowse();
+  await language;
 }
 
 const started = start();

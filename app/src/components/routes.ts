@@ -21,22 +21,27 @@ export interface Screens {
   NotFound: undefined;
 }
 
-export interface Route<Name extends string = keyof Screens> {
+export type Route<Name extends string = keyof Screens> = {
   name: Name;
   /** Its address, without the first slash. */
   path: string;
   /** Anyone else is asked to sign in instead. */
   access?: 'diner' | 'owner' | 'reviewer';
-  /** Fetches the screen's code when it is first opened. */
-  load: () => Promise<ComponentType>;
-  /** Its code is imported outright, so it waits for no other. */
-  inFirstVisit?: boolean;
-}
+} & (
+  | {
+      /** Fetches the screen's code when it is first opened. */
+      load: () => Promise<ComponentType>;
+    }
+  | {
+      /** For the few screens that are part of the first visit. */
+      screen: ComponentType;
+    }
+);
 
-export interface TabRoute extends Route<keyof Tabs> {
+export type TabRoute = Route<keyof Tabs> & {
   /** A hook for the number on the tab. It runs while the tab is in the bar. */
   useBadge?: () => number;
-}
+};
 
 type Args<Params> = undefined extends Params ? [params?: Params] : [params: Params];
 

@@ -20,9 +20,10 @@ export function RouteScreen({ route }: { route: Route<string> }): ReactNode {
   const code = useQuery({
     queryKey: ['code', route.name],
     async queryFn() {
-      if (!route.inFirstVisit) await loadSharedCode();
-      return route.load();
+      await loadSharedCode();
+      return 'load' in route ? route.load() : route.screen;
     },
+    initialData: () => ('screen' in route ? route.screen : undefined),
     enabled: holder !== undefined,
     staleTime: Infinity,
     gcTime: Infinity,

@@ -22,7 +22,7 @@ export const screens: Route[] = [
   ...listingScreens,
   ...cookScreens,
   ...reviewScreens,
-  { name: 'NotFound', path: '*', load: () => Promise.resolve(NotFoundScreen) },
+  { name: 'NotFound', path: '*', screen: NotFoundScreen },
 ];
 
 const pathsOf = (routes: Route<string>[]) =>

@@ -105,7 +105,7 @@ export function IconButton({
   );
 }
 
-export function Spinner({ color = 'accent' }: { color?: Color }): ReactNode {
+function Spinner({ color = 'accent' }: { color?: Color }): ReactNode {
   return (
     <View aria-hidden>
       <ActivityIndicator color={useTheme().colors[color]} />

@@ -43,8 +43,9 @@ export function ListScreen<T>({
           ListEmptyComponent={<View style={{ flexGrow: 1 }}>{empty}</View>}
           ListFooterComponent={after ? <Stack>{after}</Stack> : null}
           onEndReached={onEndReached}
-          initialNumToRender={8}
-          windowSize={7}
+          initialNumToRender={6}
+          maxToRenderPerBatch={6}
+          windowSize={5}
           tabIndex={0}
           style={{ flex: 1 }}
           contentContainerStyle={content}

@@ -60,7 +60,7 @@ export type Tone = keyof typeof tones;
 export const size = { gutter: 16, radius: 16, controlRadius: 12, touch: 48, column: 680 };
 
 /** Line heights leave room for Indic vowel signs. */
-export const typeScale = {
+const typeScale = {
   display: { fontSize: 40, lineHeight: 52, fontWeight: '800' },
   title: { fontSize: 26, lineHeight: 36, fontWeight: '800' },
   section: { fontSize: 20, lineHeight: 28, fontWeight: '700' },

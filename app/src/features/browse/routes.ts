@@ -10,8 +10,7 @@ declare module '../../components/routes' {
 export const browseTab: TabRoute = {
   name: 'Browse',
   path: '',
-  load: () => Promise.resolve(BrowseScreen),
-  inFirstVisit: true,
+  screen: BrowseScreen,
 };
 
 export const browseScreens: Route[] = [
