@@ -2,6 +2,9 @@ import type { ErrorCode, FieldErrorCode } from '../error-codes';
 
 /** Every word that the product shows or sends. Each other language must have the same keys. */
 export const en = {
+  /** The language's own name for itself. */
+  name: 'English',
+
   common: {
     appName: 'Home Tiffin',
     tabs: {
@@ -719,16 +722,13 @@ export const en = {
   } satisfies Record<FieldErrorCode, string>,
 
   csv: {
-    columns: {
-      date: 'Date',
-      meal: 'Meal',
-      dish: 'Dish',
-      area: 'Area',
-      name: 'Name',
-      phone: 'Phone',
-      address: 'Address',
-    },
-    meals: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner' },
+    date: 'Date',
+    meal: 'Meal',
+    dish: 'Dish',
+    area: 'Area',
+    name: 'Name',
+    phone: 'Phone',
+    address: 'Address',
   },
 
   // Carriers deliver only the texts that the operator has registered, so a change here means

@@ -99,3 +99,18 @@ test.each([
   provider.answer = () => answer;
   expect([(await send()).result, provider.received.length]).toEqual([result, 1]);
 });
+
+test("a message is in its recipient's language only where that template is registered", async () => {
+  const webhook = await senderFor('webhook', { TIFFIN_SMS_LANGUAGES: 'hi, mr:plan_ended' });
+  const msg91 = await senderFor('msg91', { TIFFIN_MSG91_TEMPLATE_SIGN_IN_CODE_HI: 'id-hindi' });
+  for (const language of ['hi', 'mr'])
+    await Promise.all([webhook.send({ language }), msg91.send({ language })]);
+  expect(webhook.provider.messages().map(({ text }) => text)).toEqual([
+    expect.stringMatching(/^482913 आपका/),
+    words,
+  ]);
+  expect(msg91.provider.messages().map((body) => body.template_id)).toEqual([
+    'id-hindi',
+    'id-sign_in_code',
+  ]);
+});

@@ -4,12 +4,12 @@ import { Download } from '../../http/answers';
 import type { Sheet } from './sheet';
 
 export async function sheetCsv({ date, meals }: Sheet, language: Language): Promise<Download> {
-  const { columns, meals: mealNames } = (await loadLocale(language)).csv;
+  const { csv: columns, common } = await loadLocale(language);
   const rows = meals.flatMap(({ meal, dish, deliveries }) =>
     // With a space and no plus, Excel keeps a phone as text.
     deliveries.map(({ areaName, name, phone, address }) => [
       date,
-      mealNames[meal],
+      common.meal[meal],
       dish,
       areaName,
       name,

@@ -31,3 +31,11 @@ test.each([
 ])('a name in a message has no link and 30 characters at most', (name, expected) =>
   expect(smsName(name)).toBe(expected),
 );
+
+test('each side is written to in the language that they chose', async () => {
+  const { city, kitchen, diner } = await newKitchen({ language: 'mr' });
+  await diner.ok('PATCH /me', { language: 'bn' });
+  await city.acceptedPlan(diner, kitchen);
+  const language = async ({ phone }) => (await city.messagesTo(phone)).at(-1).language;
+  expect([await language(kitchen), await language(diner)]).toEqual(['mr', 'bn']);
+});
