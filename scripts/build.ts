@@ -20,6 +20,9 @@ const filesIn = (path: string): string[] =>
         .flatMap((name) => filesIn(join(path, name)))
     : [path];
 
+const run = (...args: string[]): unknown =>
+  execFileSync(process.execPath, args, { stdio: ['ignore', 2, 2] });
+
 async function step(
   name: string,
   output: string,
@@ -32,7 +35,8 @@ async function step(
   const stamp = `.cache/${name}-${hash.digest('hex')}`;
   if (existsSync(stamp) && existsSync(output)) return;
 
-  console.log(`Building the ${name}…`);
+  // On standard error, so that the output of `npm pack` stays the tarball's name.
+  console.error(`Building the ${name}…`);
   mkdirSync('.cache', { recursive: true });
   for (const old of readdirSync('.cache').filter((file) => file.startsWith(name)))
     rmSync(join('.cache', old));
@@ -41,6 +45,8 @@ async function step(
 }
 
 await step('server', 'dist/tiffin.js', ['server/src'], async () => {
+  // Fails on a language that lacks a key.
+  run('node_modules/typescript/bin/tsc', '-p', 'core');
   rmSync('dist/parts', { recursive: true, force: true });
   await build({
     entryPoints: { tiffin: 'server/src/cli/main.ts' },
@@ -64,8 +70,6 @@ await step('server', 'dist/tiffin.js', ['server/src'], async () => {
 
 if (!process.argv.includes('--server')) {
   await step('web app', 'dist/web/index.html', ['app'], () =>
-    execFileSync(process.execPath, ['--import', 'tsx', 'app/scripts/export-web.ts', 'dist/web'], {
-      stdio: 'inherit',
-    }),
+    run('--import', 'tsx', 'app/scripts/export-web.ts', 'dist/web'),
   );
 }

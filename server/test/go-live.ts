@@ -20,6 +20,7 @@ export async function goLive(program?: string[]) {
     await tiffin.setUp();
     servers.push(await tiffin.serve());
     const city = await cityServedBy(servers[0], provider);
+    assert.match(await city.ok('GET /'), /<div id="root">/);
     assert.equal(
       (await city.call('POST /auth/verify', { phone: city.newPhone(), code: '123456' })).status,
       401,
