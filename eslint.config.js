@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '{app,server}/test/**', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '{app,server}/test/**/*.{ts,mts}', 'e2e/**'];
 
 /** One rule of the import direction in docs/architecture.md. */
 const forbid = (files, regex, message, ignores = []) => ({

@@ -1,6 +1,6 @@
 import { mealsServed, type MenuEntry } from './menu';
 import { largestPlan, type Offer } from './offers';
-import { matchKey } from './text';
+import { betweenWords, matchKey } from './text';
 import type { Diet } from './vocabulary';
 
 const words = (list: string): Set<string> => new Set(matchKey(list).split(' '));
@@ -23,7 +23,7 @@ export function namesNonVeg(dish: string): boolean {
     .split(/[,;+/&|]/)
     .some((item) =>
       item
-        .split(/[^a-z\u0900-\u0963\u0980-\u09e3]+/)
+        .split(betweenWords)
         .some(
           (word, index, all) =>
             nonVegWords.has(word) &&

@@ -41,7 +41,6 @@ export const listingFields = {
 
 const listingObject = v.object(listingFields);
 export type Listing = v.InferOutput<typeof listingObject>;
-export type ListingInput = v.InferInput<typeof listingObject>;
 
 /** Runs as soon as the three prices can be read, so its error does not wait for other fields. */
 const priceRule = (

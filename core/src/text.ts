@@ -27,3 +27,8 @@ export const foldDigits = (text: string): string =>
 /** What two texts share when a person would call them the same. For matching, never for showing. */
 export const matchKey = (text: string): string =>
   foldDigits(cleanText(text)).replace(joiners, '').replace(/\s+/g, ' ').toLowerCase();
+
+/** For a character class: the letters and vowel signs of English, Devanagari and Bengali. */
+export const letter = 'a-z\\u0900-\\u0963\\u0980-\\u09e3';
+
+export const betweenWords = new RegExp(`[^${letter}]+`);

@@ -1,6 +1,6 @@
-import { cleanText, foldDigits, matchKey } from '../text';
+import { cleanText, foldDigits, letter, matchKey } from '../text';
 import { days, type Day, type Meal } from '../vocabulary';
-import { anyOf, dayWords, letter, mealWords } from './words';
+import { anyOf, dayWords, mealWords } from './words';
 
 /** What the start of a line or cell says about where its dish belongs. */
 export interface Labelled {
@@ -40,7 +40,8 @@ const aside = new RegExp(
   `^(?:'s)?[, ]*(?:\\([^()]{0,20}\\d[^()]{0,20}\\)|\\d{1,2}(?:[/.]\\d{1,4}){1,2}|\\d{1,2}(?:st|nd|rd|th)? ${month}[a-z]*|(?:menu|मेनू|मेन्यू|মেনু)${wordEnd})`,
   'i',
 );
-const parting = /^[\s:：ঃः=|>→,;–—-]*/;
+// Bengali and Hindi keyboards offer a visarga where a colon is meant.
+const parting = /^(?:[\s:：=|>→,;–—-]|\u0983|\u0903)*/;
 
 /** A later "Dinner:" in a line starts a new part. One letter is too little to cut on. */
 export const laterMeal = new RegExp(

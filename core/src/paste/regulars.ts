@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { fieldErrorsOf } from '../fields';
 import { limits } from '../limits';
 import { regularFields } from '../request';
-import { cleanText, matchKey } from '../text';
+import { betweenWords, cleanText, letter, matchKey } from '../text';
 import { inMealOrder, meals, type Meal } from '../vocabulary';
-import { anyOf, letter, mealWords, wordList } from './words';
+import { anyOf, mealWords, wordList } from './words';
 
 export const regularProblemCodes = [
   'header_missing',
@@ -50,7 +50,7 @@ const fillers =
 function columnNamed(cell: string): Column | undefined {
   const words = matchKey(cell)
     .replace(/([a-z])(no|number|name)\b/, '$1 $2')
-    .split(new RegExp(`[^${letter}]+`))
+    .split(betweenWords)
     .filter(Boolean);
   const telling = words.length > 1 ? words.filter((word) => !fillers.test(word)) : words;
   const columns = new Set(telling.map((word) => columnWords.get(word)));

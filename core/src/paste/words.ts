@@ -35,5 +35,3 @@ export const mealWords = wordList<Meal>({
 /** A pattern for any of the words, longest first so that none is cut short. */
 export const anyOf = (words: Iterable<string>): string =>
   `(?:${[...words].sort((a, b) => b.length - a.length).join('|')})`;
-
-export const letter = 'a-z\\u0900-\\u0963\\u0980-\\u09e3';

@@ -5,7 +5,7 @@ import { transact } from '../db/database';
 import type { Tables } from '../db/tables';
 import { masked } from '../log';
 import { unseal } from './outbox';
-import type { Outcome, SmsSender } from './sender';
+import type { SmsSender } from './sender';
 import type { Template } from './templates';
 
 type Row = Selectable<Tables['outbox']>;
@@ -30,23 +30,22 @@ const update = (ctx: Context, id: string, tries: number, changes: Updateable<Tab
       .executeTakeFirst(),
   );
 
-async function deliver(ctx: Context, send: SmsSender, row: Row): Promise<void> {
+async function deliver(ctx: Context, send: SmsSender, row: Row): Promise<unknown> {
   const { id, recipient: to, language, expiresAt, tries } = row;
   const finished = (status: Row['status']) => ({ status, sealedVars: '', finishedAt: ctx.now() });
-  if (expiresAt <= ctx.now()) return void (await update(ctx, id, tries, finished('expired')));
+  if (expiresAt <= ctx.now()) return update(ctx, id, tries, finished('expired'));
   if (!(await update(ctx, id, tries, { tries: tries + 1, notBefore: ctx.now() + leaseMs }))) return;
 
   const template = row.template as Template;
-  const outcome: Outcome = await send(
+  const outcome = await send(
     { id, to, template, language, vars: unseal(ctx.keys, row.sealedVars), expiresAt },
     ctx.now(),
   );
-  if (outcome.result === 'accepted')
-    return void (await update(ctx, id, tries + 1, finished('sent')));
+  if (outcome.result === 'accepted') return update(ctx, id, tries + 1, finished('sent'));
 
   const lastError = masked(outcome.reason.slice(0, 200)).replace(/[\p{Cc}\p{Cs}]/gu, ' ');
   ctx.log.warn({ id, template, result: outcome.result, reason: lastError }, 'message not sent');
-  await update(ctx, id, tries + 1, {
+  return update(ctx, id, tries + 1, {
     lastError,
     ...(outcome.result === 'failed'
       ? finished('failed')
@@ -62,7 +61,10 @@ export function outboxWorker(
   ctx: Context,
   send: SmsSender,
 ): { poll: () => Promise<void>; settled: () => Promise<unknown> } {
-  const lanes = [0, 1].map((priority) => ({ priority, sending: new Map<string, Promise<void>>() }));
+  const lanes = [0, 1].map((priority) => ({
+    priority,
+    sending: new Map<string, Promise<unknown>>(),
+  }));
   return {
     async poll() {
       for (const { priority, sending } of lanes) {

@@ -34,7 +34,10 @@ async function notify(
   const allowed =
     (await tryCount(trx, policies.noticesToPhone, to.recipient, ctx.now())) &&
     (await tryCount(trx, budgets(ctx.settings).notices, everyone, ctx.now()));
-  if (!allowed) return ctx.log.warn({ template }, 'notice not sent: over its limit');
+  if (!allowed) {
+    ctx.log.warn({ template }, 'notice not sent: over its limit');
+    return;
+  }
   const name = await kitchenName(trx, kitchen);
   await queueSms(ctx, trx, {
     ...to,
