@@ -1,4 +1,4 @@
-const breaks = /\r\n|[\t\n\v\f\r\u0085\u2028\u2029]/g;
+const breaks = /\r\n|[\t\n\v\f\r\u0085\u00a0\u2028\u2029]/g;
 // Controls, direction overrides, invisible spaces and half surrogate pairs. U+200C and U+200D
 // stay, since Indian scripts need them.
 const unwanted =

@@ -48,7 +48,7 @@ test('a pasted code is never cut to length', () =>
   expect([readDigits('१२३ ४५६', 6), readDigits('1234567', 6)]).toEqual(['123456', null]));
 
 test.each([
-  [' a\r\nb\tc ', 'a b c'],
+  [' a\r\nb\tc\u00a0d ', 'a b c d'],
   ['e\u0301', 'é'],
   ['a\u202eb\0\ud800', 'ab'],
   ['क्\u200dष', 'क्\u200dष'],

@@ -151,7 +151,7 @@ export function parseRegulars(
     const cells = record.map(cleanText);
     const repeatsHeader = (): boolean =>
       columns.every((column, at) => columnNamed(cells[at] ?? '') === column);
-    if (cells.every((cell) => /^-*$/.test(cell)) || repeatsHeader()) continue;
+    if (cells.every((cell) => /^(?:-*|```\w*)$/.test(cell)) || repeatsHeader()) continue;
     if (result.rows.length + result.problems.length === limits.pastedRegulars)
       return refused(line, 'too_many_rows');
     const row = errors.some((error) => error.row === position)
