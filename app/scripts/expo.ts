@@ -19,6 +19,18 @@ export function runExpo(
   });
 }
 
+export function exportForWeb(folder: string, cwd = appDir): void {
+  runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+    cwd,
+    env: {
+      // The web app talks to the server that serves it, whatever a phone build's setting says.
+      EXPO_PUBLIC_SERVER_URL: undefined,
+      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+      EXPO_UNSTABLE_TREE_SHAKING: '1',
+    },
+  });
+}
+
 /** The folder is inside the app, where Expo can write and where packages resolve. */
 export async function inScratchFolder(work: (folder: string) => Promise<void>): Promise<void> {
   const parent = path.join(appDir, '.cache');

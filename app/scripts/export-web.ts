@@ -3,7 +3,7 @@ import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
-import { inScratchFolder, runExpo } from './expo';
+import { exportForWeb, inScratchFolder } from './expo';
 import { writeServiceWorker } from './service-worker';
 
 /**
@@ -33,14 +33,7 @@ async function precompress(folder: string) {
 }
 
 async function exportWeb(folder: string, outDir: string) {
-  runExpo(['export', '--platform', 'web', '--output-dir', folder], {
-    env: {
-      // The web app talks to the server that serves it, whatever a phone build's setting says.
-      EXPO_PUBLIC_SERVER_URL: undefined,
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
-    },
-  });
+  exportForWeb(folder);
   await rm(path.join(folder, 'metadata.json'));
   await deferSharedCode(path.join(folder, 'index.html'));
   await writeServiceWorker(folder);

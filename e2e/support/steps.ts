@@ -37,3 +37,37 @@ export const signedInAs = (page: Page, { token, id, phone, isReviewer }) =>
 /** Takes `city.listedKitchen()` or `city.submittedKitchen()`. */
 export const rememberKitchen = async (page: Page, { id, token, deviceToken }) =>
   store(page, 'owner', { kitchenId: id, token: await token(), deviceToken });
+
+/** As the browser's own setting does, for every page that opens from now on. */
+export const doubleTextSize = (page: Page) =>
+  page.addInitScript(() =>
+    addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
+  );
+
+/** The texts that run past the window, a box that hides them, or their own control. */
+export const clippedTexts = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    function isCut(text: DOMRect, box: Element | null, scrolls = false): boolean {
+      if (!box) return text.left < -1 || text.right > innerWidth + 1;
+      const { overflowX, overflowY } = getComputedStyle(box);
+      if (overflowX === 'auto') return false;
+      const edge = box.getBoundingClientRect();
+      const bounds = overflowX === 'hidden' || box.matches('button, [role=tab], [role=radio]');
+      const wide = text.left < edge.left - 1 || text.right > edge.right + 1;
+      const tall = !scrolls && overflowY !== 'auto' && text.bottom > edge.bottom + 4;
+      return (
+        (bounds && (wide || tall)) ||
+        isCut(text, box.parentElement, scrolls || overflowY === 'auto')
+      );
+    }
+    const cut: string[] = [];
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) {
+      const range = new Range();
+      range.selectNode(texts.currentNode);
+      const place = range.getBoundingClientRect();
+      if (place.width > 0 && isCut(place, texts.currentNode.parentElement))
+        cut.push(range.toString());
+    }
+    return cut;
+  });

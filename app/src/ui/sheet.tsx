@@ -77,7 +77,11 @@ export function Sheet({ title, open = true, onClose, footer, children }: Props):
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
             {largeText && footer ? <Stack gap={8}>{footer}</Stack> : null}
           </ScrollView>

@@ -97,7 +97,9 @@ function Actions({ plan }: { plan: PlanRequest }) {
       )}
 
       {sheet === 'away' && <AwaySheet party="owner" request={plan} onClose={close} />}
-      {sheet === 'end' && <EndPlanSheet party="owner" requestId={id} onClose={close} />}
+      {sheet === 'end' && request.status === 'accepted' && (
+        <EndPlanSheet party="owner" requestId={id} onClose={close} />
+      )}
       {sheet === 'edit' && (
         <RegularSheet
           regular={plan}

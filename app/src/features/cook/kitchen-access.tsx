@@ -21,7 +21,8 @@ export function KitchenAccess(): ReactNode {
   const close = () => setAsking(undefined);
   const remove = useApiMutation({
     as: 'owner',
-    refresh: [['browse']],
+    // If the reply is lost, the owner's next read finds the kitchen gone and closes it here.
+    refresh: [['browse'], ['owner']],
     call: (api) => api.DELETE('/kitchens/{id}', { params: { path: { id } } }),
     onSuccess() {
       go.tab('Browse');

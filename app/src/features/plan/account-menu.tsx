@@ -23,7 +23,6 @@ export function AccountMenu({ phone }: { phone: string }): ReactNode {
   };
   const erase = useApiMutation({
     as: 'diner',
-    refresh: [],
     call: (api) => api.DELETE('/me'),
     onSuccess() {
       dinerSession.set(null);

@@ -75,7 +75,9 @@ function Changes({ request }: { request: PlanRequest }) {
       {sheet === 'away' && <AwaySheet party="diner" request={request} onClose={close} />}
       {sheet === 'address' && <AddressSheet request={request} onClose={close} />}
       {sheet === 'change' && <ChangeSheet request={request} onClose={close} />}
-      {sheet === 'end' && <EndPlanSheet party="diner" requestId={request.id} onClose={close} />}
+      {sheet === 'end' && request.status === 'accepted' && (
+        <EndPlanSheet party="diner" requestId={request.id} onClose={close} />
+      )}
     </Card>
   );
 }

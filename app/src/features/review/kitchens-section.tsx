@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries';
 import { QueryList } from '../../components/query-list';
@@ -11,10 +11,17 @@ import { SearchField } from '../../ui/search-field';
 import { Text } from '../../ui/text';
 import { Standing } from './standing';
 
+const typingPauseMs = 250;
+
 export function KitchensSection(frame: FrameProps): ReactNode {
   const { t } = useTranslation();
   const go = useGo();
+  const [typed, setTyped] = useState('');
   const [q, setQ] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed), typingPauseMs);
+    return () => clearTimeout(timer);
+  }, [typed]);
   const query = usePagedQuery({
     key: ['reviewer', 'kitchens', q],
     keepPrevious: true,
@@ -27,7 +34,7 @@ export function KitchensSection(frame: FrameProps): ReactNode {
       query={query}
       items={query.data}
       keyOf={({ kitchenId }) => kitchenId}
-      header={<SearchField label={t('review.search')} value={q} onChangeText={setQ} />}
+      header={<SearchField label={t('review.search')} value={typed} onChangeText={setTyped} />}
       renderItem={(kitchen) => (
         <Card gap={4} onPress={() => go.to('ReviewKitchen', { id: kitchen.kitchenId })}>
           <Text preset="name">{kitchen.listing.name}</Text>
