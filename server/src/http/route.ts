@@ -45,6 +45,8 @@ interface Call<Caller = unknown, Query = unknown, Body = unknown> {
   query: Query;
   body: Body;
   idempotencyKey: string | undefined;
+  /** The caller's network address. */
+  address: () => string;
 }
 
 interface Contract<A = Access, Query = Schema, Body = Schema, Answer = Schema> {

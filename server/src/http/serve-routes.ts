@@ -68,6 +68,7 @@ export function serveRoutes(
           query,
           body,
           idempotencyKey: headers['idempotency-key'],
+          address: () => request.ip,
         });
         if (answer instanceof StoredJson) return sendStored(answer, request, reply);
         reply.code(successStatus(route)).headers(privateHeaders);

@@ -95,6 +95,19 @@ test('part of the budget is kept for known phones, and the answers do not show i
   ]).toEqual([0, 2]);
 });
 
+test("one network address cannot spend the day's codes", async () => {
+  const city = await newCity({
+    env: { TIFFIN_CODES_PER_DAY: '300', TIFFIN_TRUST_PROXY: '127.0.0.1' },
+  });
+  const from = (address) =>
+    city.call('POST /auth/start', { phone: city.newPhone() }, { 'x-forwarded-for': address });
+  for (let count = 0; count < 100; count += 1) expect(await outcome(from('192.0.2.1'))).toBe('200');
+  expect([await outcome(from('192.0.2.1')), await outcome(from('192.0.2.2'))]).toEqual([
+    '429 too_many_attempts',
+    '200',
+  ]);
+});
+
 test('sign-out, a revoked flag and 90 days each act at once', async () => {
   const city = await newCity();
   const diner = await city.signIn();

@@ -19,8 +19,8 @@ export const authRoutes = [
       body: v.object({ phone: phoneField, language: v.optional(languageField) }),
       answer: v.object({}),
     },
-    async (ctx, { body: { phone, language = 'en' } }) => {
-      await sendCode(ctx, { purpose: 'sign_in_code', phone }, language);
+    async (ctx, { body, address }) => {
+      await sendCode(ctx, { ...body, purpose: 'sign_in_code', address: address() });
       return {};
     },
   ),

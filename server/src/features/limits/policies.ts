@@ -29,12 +29,17 @@ export const everyone = '*';
 /** What the whole service may send in a day. */
 export const budgets = (
   settings: Settings,
-): Record<'codes' | 'codesToNewPhones' | 'notices', Policy> => ({
+): Record<'codes' | 'codesToNewPhones' | 'codesFromAddress' | 'notices', Policy> => ({
   codes: { name: 'code-budget', windows: [perDay(settings.codesPerDay)] },
   // The rest is kept for phones that have signed in, so strangers cannot lock them out.
   codesToNewPhones: {
     name: 'new-phone-budget',
     windows: [perDay(Math.ceil(settings.codesPerDay * 0.7))],
+  },
+  // So that one address cannot spend the day's codes. Loose, because a hostel shares one.
+  codesFromAddress: {
+    name: 'address-budget',
+    windows: [perDay(Math.max(100, Math.ceil(settings.codesPerDay / 3)))],
   },
   notices: { name: 'notice-budget', windows: [perDay(settings.noticesPerDay)] },
 });

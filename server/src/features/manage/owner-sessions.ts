@@ -65,7 +65,11 @@ export async function openKitchen(
     .where('phone', '=', phone)
     .where('removedAt', 'is', null)
     .execute();
-  const match = await matchManageCode(kitchens, code);
+  const match = await matchManageCode(kitchens, code).catch(async (error: unknown) => {
+    // Too busy to compare, which is no wrong try.
+    await transact(ctx.db, (trx) => uncount(trx, attempt));
+    throw error;
+  });
   if (!match) throw new Refusal('wrong_manage_code');
   return withKitchen(ctx, match.id, async (trx, kitchen) => {
     // The code may have been replaced while it was being hashed.

@@ -1,8 +1,8 @@
-import { minuteMs, type Language } from '@tiffin/core';
+import { minuteMs } from '@tiffin/core';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { notFound } from '../../refusal';
-import { sendCode, withCode } from '../auth/sms-codes';
+import { sendCode, withCode, type CodeOrder } from '../auth/sms-codes';
 import { ownApp, signToken } from '../auth/tokens';
 import { touchCatalogue } from '../catalogue/version';
 import { forgetClaims } from '../limits/idempotency';
@@ -24,11 +24,13 @@ const kitchensOn = (db: Db, phone: string): Promise<{ id: string; name: string }
 
 export async function sendKitchenCode(
   ctx: Context,
-  phone: string,
-  language: Language,
+  order: Omit<CodeOrder, 'purpose'>,
 ): Promise<void> {
-  const hasKitchen = (await kitchensOn(ctx.db, phone)).length > 0;
-  await sendCode(ctx, { purpose, phone }, language, hasKitchen);
+  await sendCode(ctx, {
+    ...order,
+    purpose,
+    wanted: (await kitchensOn(ctx.db, order.phone)).length > 0,
+  });
 }
 
 /** Marks no kitchen as verified yet: the number's holder may not be the one who listed it. */

@@ -43,7 +43,7 @@ export const manageRoutes = [
       access: 'anyone',
       body: v.object({ phone: phoneField, language: v.optional(languageField) }),
     },
-    (ctx, { body }) => sendKitchenCode(ctx, body.phone, body.language ?? 'en'),
+    (ctx, { body, address }) => sendKitchenCode(ctx, { ...body, address: address() }),
   ),
   route(
     'POST /kitchens/phone/verify',
