@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { cp, readdir, readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { appDir, inScratchFolder, runExpo } from './expo';
 
@@ -13,7 +14,7 @@ const manifestIn = (folder: string) => path.join(folder, 'src/main/AndroidManife
 
 /** The manifests of the native packages that a build would link, and merge into the app's own. */
 function libraryManifests(): string[] {
-  const linker = require.resolve('expo/bin/autolinking');
+  const linker = createRequire(import.meta.url).resolve('expo/bin/autolinking');
   const folders = ['resolve', 'react-native-config'].flatMap((command) => {
     const json = execFileSync(
       process.execPath,
@@ -64,4 +65,5 @@ async function checkBundles(folder: string) {
   }
 }
 
-void inScratchFolder(checkPermissions).then(() => inScratchFolder(checkBundles));
+await inScratchFolder(checkPermissions);
+await inScratchFolder(checkBundles);

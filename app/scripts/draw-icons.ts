@@ -21,7 +21,7 @@ function svg(margin: number, corner?: number) {
 }
 
 async function drawIcons(executablePath: string | undefined) {
-  const inApp = (file: string) => path.join(__dirname, '..', file);
+  const inApp = (file: string) => path.join(import.meta.dirname, '..', file);
   await writeFile(inApp('public/icon.svg'), svg(0, 20));
   const browser = await chromium.launch({ executablePath });
   for (const [file, side, picture] of [
@@ -37,4 +37,4 @@ async function drawIcons(executablePath: string | undefined) {
   await browser.close();
 }
 
-void drawIcons(process.argv[2]);
+await drawIcons(process.argv[2]);

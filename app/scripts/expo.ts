@@ -3,9 +3,9 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-export const appDir = path.join(__dirname, '..');
+export const appDir = path.join(import.meta.dirname, '..');
 
-const cli = createRequire(__filename).resolve('expo/bin/cli');
+const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 /** Runs Expo's command line without its network calls. Throws if it fails. */
 export function runExpo(

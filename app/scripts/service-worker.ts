@@ -1,14 +1,10 @@
-import { createHash } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { languages } from '@tiffin/core/locales/languages';
 import { generateSW } from 'workbox-build';
+import { addScript, languageFiles } from './web-files';
 
 /** The app's own addresses. Everything else, the API included, goes to the network untouched. */
 const pages =
   /^\/((kitchen|my-plan|my-kitchen|list|manage|reviewer|sign-in|language|privacy)(\/[^?]*)?)?(\?.*)?$/;
-
-const scripts = '_expo/static/js/web';
 
 /** Has a new build fetch its own copy of each language that was stored for the last one. */
 const languageKeeper = (files: string[]) => `addEventListener('install', (event) => event.waitUntil(
@@ -26,20 +22,15 @@ const languageKeeper = (files: string[]) => `addEventListener('install', (event)
  */
 export async function writeServiceWorker(folder: string): Promise<void> {
   // English is the last resort. Another language is stored once it has been used.
-  const others = languages.filter((language: string) => language !== 'en');
-  const files = (await readdir(path.join(folder, scripts)))
-    .filter((name) => others.some((language) => name.startsWith(`${language}-`)))
-    .map((name) => `${scripts}/${name}`);
-  const keeper = languageKeeper(files.map((file) => `/${file}`));
-  const keeperFile = `${scripts}/keep-languages-${createHash('md5').update(keeper).digest('hex')}.js`;
-  await writeFile(path.join(folder, keeperFile), keeper);
+  const { en, ...others } = await languageFiles(folder);
+  const keeper = await addScript(folder, 'keep-languages', languageKeeper(Object.values(others)));
 
   await generateSW({
-    importScripts: [keeperFile],
+    importScripts: [keeper],
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['index.html', 'icon.svg', '_expo/**/*.js'],
-    globIgnores: [...files, keeperFile],
+    globIgnores: [...Object.values(others), keeper].map((address) => address.slice(1)),
     dontCacheBustURLsMatching: /^_expo\//,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [pages],

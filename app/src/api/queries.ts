@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  noop,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
@@ -48,8 +49,9 @@ const queryOf = <T>({ call, ...options }: QueryOf<T>) => ({
 export const useApiQuery = <T>(query: QueryOf<T>): ApiQuery<T> =>
   useQuery<T, ApiError>(queryOf(query));
 
+/** A failure stays on the query, for its screen to show. */
 export const prefetch = <T>(query: QueryOf<T>): void =>
-  void queryClient.prefetchQuery(queryOf(query));
+  void queryClient.query(queryOf(query)).catch(noop);
 
 interface PagedOptions<Page, Item> extends Options {
   call: (api: Api, after: string | undefined) => Reply<Page>;

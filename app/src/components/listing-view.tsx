@@ -64,7 +64,7 @@ export function ListingView({
         </Stack>
       </Stack>
 
-      <Card gap={8}>
+      <Card gap={8} style={{ padding: 12 }}>
         <Fact icon="pin" text={areaNames.join(', ')} />
         {listing.fssaiNumber ? (
           <Fact icon="shield" text={t('browse.fssai', { number: listing.fssaiNumber })} />

@@ -9,7 +9,13 @@ import { Text } from '../ui/text';
 import { Price } from './price';
 
 /** What was asked for: plan, price, meals, start and place. */
-export function RequestFacts({ request }: { request: PlanRequest }): ReactNode {
+export function RequestFacts({
+  request,
+  addressAction,
+}: {
+  request: PlanRequest;
+  addressAction?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const started = request.startDate <= useToday();
   return (
@@ -26,11 +32,16 @@ export function RequestFacts({ request }: { request: PlanRequest }): ReactNode {
         icon="calendar"
         text={t(started ? 'plan.started' : 'plan.starts', { date: formatDay(request.startDate) })}
       />
-      <Fact
-        small
-        icon="pin"
-        text={[request.areaName, request.addressNotes].filter(Boolean).join(' · ')}
-      />
+      <Row align="flex-start">
+        <Stack grow>
+          <Fact
+            small
+            icon="pin"
+            text={[request.areaName, request.addressNotes].filter(Boolean).join(' · ')}
+          />
+        </Stack>
+        {addressAction ? <Stack style={{ margin: -12 }}>{addressAction}</Stack> : null}
+      </Row>
     </Stack>
   );
 }

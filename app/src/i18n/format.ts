@@ -13,10 +13,9 @@ import { t } from 'i18next';
 // These read the current language, so a component that calls one must also call useTranslation.
 // Names come from the catalogue, since phones differ in the locales that their Intl knows.
 
-const indianGrouping = new Intl.NumberFormat('en-IN');
-
-/** ₹3,000 */
-export const formatRupees = (amount: number): string => `₹${indianGrouping.format(amount)}`;
+/** ₹1,20,000. Not Intl.NumberFormat, whose first use holds up the first cards on a slow phone. */
+export const formatRupees = (amount: number): string =>
+  `₹${String(amount).replace(/\d(?=(\d\d)*\d{3}$)/g, '$&,')}`;
 
 /** +91 98765 43210 */
 export const formatPhone = (phone: string): string => `+91 ${localPhone(phone)}`;

@@ -43,7 +43,7 @@ export function ListScreen<T>({
           ListEmptyComponent={<View style={{ flexGrow: 1 }}>{empty}</View>}
           ListFooterComponent={after ? <Stack>{after}</Stack> : null}
           onEndReached={onEndReached}
-          initialNumToRender={6}
+          initialNumToRender={4}
           maxToRenderPerBatch={6}
           windowSize={5}
           tabIndex={0}

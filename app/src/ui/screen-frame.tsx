@@ -69,6 +69,14 @@ export function ScreenFrame({
     void onRefresh?.().finally(() => setRefreshing(undefined));
   }
 
+  const subtitleText = subtitle ? (
+    <Text preset="small" color="muted" maxScale={1.15}>
+      {subtitle}
+    </Text>
+  ) : null;
+  // Beside the buttons, a long one would grow into a tower.
+  const longSubtitle = (subtitle?.length ?? 0) > 36;
+
   return (
     <View
       role="main"
@@ -108,11 +116,7 @@ export function ScreenFrame({
                 {title}
               </Text>
             )}
-            {subtitle ? (
-              <Text preset="small" color="muted" maxScale={1.15}>
-                {subtitle}
-              </Text>
-            ) : null}
+            {!longSubtitle && subtitleText}
           </Stack>
           {onRefresh && needsRefreshButton && (
             <IconButton
@@ -124,6 +128,9 @@ export function ScreenFrame({
           )}
           {actions}
         </Row>
+        {longSubtitle && (
+          <View style={[column, { marginTop: -8, paddingBottom: 4 }]}>{subtitleText}</View>
+        )}
         {toolbar ? <View style={column}>{toolbar}</View> : null}
         {children(
           onRefresh && (

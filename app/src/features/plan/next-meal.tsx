@@ -56,7 +56,7 @@ export function NextMeal({ request: { id, kitchenName } }: { request: PlanReques
               </Text>
             </Row>
             <Text
-              preset="section"
+              preset={next.dish.length > 48 ? 'name' : 'section'}
               style={next.state === 'skipped' && { textDecorationLine: 'line-through' }}
             >
               {next.dish}

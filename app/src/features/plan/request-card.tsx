@@ -41,7 +41,18 @@ export function RequestCard({ request }: { request: PlanRequest }): ReactNode {
         </Text>
         <StatusChip request={request} />
       </Row>
-      <RequestFacts request={request} />
+      <RequestFacts
+        request={request}
+        addressAction={
+          pending && (
+            <IconButton
+              icon="edit"
+              label={t('plan.editAddress')}
+              onPress={() => setSheet('address')}
+            />
+          )
+        }
+      />
       {!request.kitchenListed && <Notice icon="eye-off" message={t('browse.gone')} />}
       {pending && request.replacesId !== null && (
         <Notice icon="swap" message={t('plan.isChange')} />
@@ -76,13 +87,6 @@ export function RequestCard({ request }: { request: PlanRequest }): ReactNode {
             variant="outline"
             label={t('plan.cancel')}
             onPress={() => setSheet('cancel')}
-          />
-        )}
-        {pending && (
-          <IconButton
-            icon="edit"
-            label={t('plan.editAddress')}
-            onPress={() => setSheet('address')}
           />
         )}
       </Row>
