@@ -2,7 +2,8 @@ import type { Listing } from './listing';
 import { dishFor } from './menu';
 import { days, meals, type Day, type Meal } from './vocabulary';
 
-const plainFields = [
+/** The fields of a listing that hold one value each. */
+export const plainFields = [
   'name',
   'contactPhone',
   'diet',

@@ -1,4 +1,4 @@
-import type { Listing, MenuEntry } from '@tiffin/core';
+import { plainFields, type Listing, type MenuEntry } from '@tiffin/core';
 import { sql, type AliasedRawBuilder, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Db, Trx } from '../../db/database';
@@ -6,16 +6,7 @@ import type { Tables } from '../../db/tables';
 
 type Row = Selectable<Tables['revisions']>;
 
-export const listingColumns = [
-  'name',
-  'contactPhone',
-  'diet',
-  'priceOneMeal',
-  'priceTwoMeal',
-  'priceThreeMeal',
-  'fssaiNumber',
-  'menu',
-] as const;
+export const listingColumns = [...plainFields, 'menu'] as const;
 
 const areaIdsFrom = (minActive: 0 | 1): AliasedRawBuilder<string | null, 'areaIds'> =>
   sql<string | null>`(
