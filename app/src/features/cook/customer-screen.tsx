@@ -97,7 +97,7 @@ function Actions({ plan }: { plan: PlanRequest }) {
       )}
 
       {sheet === 'away' && <AwaySheet party="owner" request={plan} onClose={close} />}
-      {sheet === 'end' && request.status === 'accepted' && (
+      {sheet === 'end' && plan.status === 'accepted' && (
         <EndPlanSheet party="owner" requestId={id} onClose={close} />
       )}
       {sheet === 'edit' && (
