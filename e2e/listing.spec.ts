@@ -35,6 +35,7 @@ test('a cook goes from a pasted WhatsApp menu to a live link and a poster', asyn
   await page.keyboard.press('Escape');
   await button(page, 'Submit').click();
   const code = await page.getByTestId('manage-code').innerText();
+  await expect(button(page, 'Undo')).toHaveCount(0);
 
   const [{ kitchenId, revisionId }] = (await city.reviewer.ok('GET /review/queue')).listings;
   await city.reviewer.ok(`POST /review/kitchens/${kitchenId}/approve`, { revisionId });
@@ -63,7 +64,7 @@ test('the form says what keeps Submit off, and each error is beside its field', 
   await fillKitchen(page);
   await typeMenu(page, weekdays.slice(0, 4));
   await expect(text(page, '4 of 5 days')).toBeVisible();
-  await expect(text(page, 'Still to check: Weekly menu')).toBeVisible();
+  await expect(text(page, 'Still needed: Weekly menu')).toBeVisible();
   await typeMenu(page, ['Friday']);
 
   await field(page, '2 meals a day').fill('₹2,500');

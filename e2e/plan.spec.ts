@@ -185,7 +185,7 @@ for (const leave of ['Sign out', 'Delete account']) {
     await button(page, leave).click();
     if (leave === 'Delete account') await button(dialog(page), leave).last().click();
     await expect(text(page, 'No plans yet')).toBeVisible();
-    await expect.poll(stored).not.toMatch(/Room 4|Sample Rasoi|\+91/);
+    await expect.poll(stored).not.toMatch(/Room 4|monthlyPrice|\+91/);
     await expect.poll(async () => (await diner.call('GET /me')).status).toBe(401);
   });
 }

@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { prefetchBrowse } from './api/kitchens';
 import { queryClient } from './api/query-client';
 import { ownerSession } from './api/sessions';
 import { startApi } from './api/start';
@@ -16,11 +15,8 @@ import { ThemeProvider } from './ui/theme';
 
 async function start() {
   adoptNewBuild();
-  const language = startI18n();
-  await startApi();
+  await Promise.all([startI18n(), startApi()]);
   if (ownerSession.get()) landOn('/my-kitchen');
-  else prefetchBrowse();
-  await language;
 }
 
 const started = start();

@@ -27,6 +27,9 @@ export async function bytesBeforeCards(page: Page) {
       );
     return {
       ms,
+      codeMs: Math.max(
+        ...loads.filter(({ name }) => name.endsWith('.js')).map(({ responseEnd }) => responseEnd),
+      ),
       bytes: loads.reduce((sum, { transferSize }) => sum + transferSize, 0),
       files: loads.map(({ name }) => name),
     };

@@ -1,6 +1,5 @@
 import {
   keepPreviousData,
-  noop,
   useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
@@ -8,7 +7,6 @@ import {
 } from '@tanstack/react-query';
 import type { ApiError } from './api-error';
 import { orThrow, send, type Api, type Call, type Reply } from './client';
-import { queryClient } from './query-client';
 import type { Key } from './scope';
 
 interface Options {
@@ -21,15 +19,12 @@ interface Options {
   stored?: boolean;
   /** Asks again this often while the app is in front. */
   pollMs?: number;
-  /** A screen that opens within this time of an answer does not ask again. */
-  freshMs?: number;
 }
 
-function settingsOf({ key, enabled, keepPrevious, stored, pollMs, freshMs }: Options) {
+function settingsOf({ key, enabled, keepPrevious, stored, pollMs }: Options) {
   return {
     queryKey: key,
     enabled,
-    staleTime: freshMs,
     meta: { stored },
     ...(stored && { gcTime: Infinity }),
     ...(pollMs && { refetchInterval: pollMs }),
@@ -39,19 +34,12 @@ function settingsOf({ key, enabled, keepPrevious, stored, pollMs, freshMs }: Opt
 
 export type ApiQuery<T> = UseQueryResult<T, ApiError>;
 
-export type QueryOf<T> = Options & { call: Call<T> };
-
-const queryOf = <T>({ call, ...options }: QueryOf<T>) => ({
-  ...settingsOf(options),
-  queryFn: async () => orThrow(await send(options.key[0], call)),
-});
-
-export const useApiQuery = <T>(query: QueryOf<T>): ApiQuery<T> =>
-  useQuery<T, ApiError>(queryOf(query));
-
-/** A failure stays on the query, for its screen to show. */
-export const prefetch = <T>(query: QueryOf<T>): void =>
-  void queryClient.query(queryOf(query)).catch(noop);
+export function useApiQuery<T>({ call, ...options }: Options & { call: Call<T> }): ApiQuery<T> {
+  return useQuery<T, ApiError>({
+    ...settingsOf(options),
+    queryFn: async () => orThrow(await send(options.key[0], call)),
+  });
+}
 
 interface PagedOptions<Page, Item> extends Options {
   call: (api: Api, after: string | undefined) => Reply<Page>;

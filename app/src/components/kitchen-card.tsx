@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
-import { Divider, Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';
 import { DietMark } from './diet-mark';
 import { KitchenTile } from './kitchen-tile';
 import { Price } from './price';
+import { TodaysDishes } from './todays-dishes';
 
 interface Props {
   kitchen: { name: string; diet: Diet; lowestPrice: number; full?: boolean };
@@ -44,17 +45,7 @@ export function KitchenCard({ kitchen, areaNames, dishes, onPress }: Props): Rea
           {kitchen.full && <Badge tone="pending" icon="users" label={t('browse.full')} />}
         </Stack>
       </Row>
-      {dishes.length > 0 && (
-        <>
-          <Divider />
-          <Text preset="small" color="muted" numberOfLines={largeText ? undefined : 2}>
-            <Text preset="label" color="accent" bold>
-              {t('common.today')}
-            </Text>
-            {`  ${dishes.join(' · ')}`}
-          </Text>
-        </>
-      )}
+      <TodaysDishes dishes={dishes} />
     </Card>
   );
 }

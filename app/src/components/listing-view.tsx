@@ -1,5 +1,6 @@
 import {
   approximateMealPrice,
+  dayOf,
   daysServed,
   menuColumns,
   offeredPlans,
@@ -10,6 +11,7 @@ import {
 } from '@tiffin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '../api/clock';
 import { formatPhone, formatRupees, formatTime } from '../i18n/format';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
@@ -22,6 +24,7 @@ import { KitchenTile } from './kitchen-tile';
 import { mealIcons } from './meal-icons';
 import { MenuGrid } from './menu-grid';
 import { Price } from './price';
+import { TodaysDishes } from './todays-dishes';
 
 interface Props {
   listing: Listing;
@@ -45,6 +48,7 @@ export function ListingView({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { largeText } = useTheme();
+  const today = dayOf(useToday());
   return (
     <Stack gap={16}>
       <Stack gap={16} style={!largeText && { flexDirection: 'row', alignItems: 'center' }}>
@@ -64,15 +68,18 @@ export function ListingView({
         </Stack>
       </Stack>
 
-      <Card gap={8} style={{ padding: 12 }}>
-        <Fact icon="pin" text={areaNames.join(', ')} />
+      <Card gap={6} style={{ padding: 12 }}>
+        <Fact small icon="pin" text={areaNames.join(', ')} />
         {listing.fssaiNumber ? (
-          <Fact icon="shield" text={t('browse.fssai', { number: listing.fssaiNumber })} />
+          <Fact small icon="shield" text={t('browse.fssai', { number: listing.fssaiNumber })} />
         ) : null}
         <Row wrap spread>
-          <Fact icon="call" text={formatPhone(listing.contactPhone)} />
+          <Fact small icon="call" text={formatPhone(listing.contactPhone)} />
           {contactAction}
         </Row>
+        <TodaysDishes
+          dishes={listing.menu.filter(({ day }) => day === today).map(({ text }) => text)}
+        />
       </Card>
 
       <Section title={t('browse.plans')} hint={t('browse.plansHint')}>

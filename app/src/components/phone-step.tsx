@@ -2,11 +2,10 @@ import { localPhone, phoneField } from '@tiffin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { Button } from '../ui/button';
 import { Screen } from '../ui/screen';
 import { signInErrorText } from './errors';
 import { PhoneField } from './form-fields';
-import { useGo } from './routes';
+import { PrivacyLink } from './privacy-link';
 import { StepIntro } from './step-intro';
 import { SubmitButton } from './submit-button';
 import { useSchemaForm } from './use-schema-form';
@@ -24,7 +23,6 @@ const schema = v.object({ phone: phoneField });
 /** The first screen of proving a phone number, for a diner or for a kitchen. */
 export function PhoneStep({ title, message, phone, onSend }: Props): ReactNode {
   const { t } = useTranslation();
-  const go = useGo();
   const form = useSchemaForm({
     schema,
     defaultValues: { phone: localPhone(phone).trim() },
@@ -44,13 +42,7 @@ export function PhoneStep({ title, message, phone, onSend }: Props): ReactNode {
     >
       <StepIntro title={t('account.phoneTitle')} message={message} />
       <PhoneField form={form} name="phone" autoFocus onSubmitEditing={form.submit} />
-      <Button
-        variant="quiet"
-        compact
-        icon="lock"
-        label={t('account.privacy.title')}
-        onPress={() => go.to('Privacy')}
-      />
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import type { SchemaForm } from './use-schema-form';
 
 interface Props<Values> extends Pick<ButtonProps, 'label' | 'variant' | 'icon'> {
   form: SchemaForm<Values>;
-  /** Each field's label, to say which one keeps the button off. */
+  /** Each field's label, in the form's order, to say which one keeps the button off. */
   fieldLabels: Partial<Record<keyof Values, string>>;
   /** Other words for a failure, or undefined for the usual ones. */
   describeError?: (error: unknown) => string | undefined;
@@ -30,12 +30,19 @@ export function SubmitButton<Values>({
   const failure = useStore(form.failure);
   const busy = useSelector(form.api.store, (state) => state.isSubmitting);
   const fault = useSelector(form.api.store, ({ values }) => {
-    const [first] = Object.entries(form.faultsOf(values));
-    if (!first) return undefined;
     const labels: Partial<Record<string, string>> = fieldLabels;
-    const field = labels[first[0].replace(/\..*/, '')];
-    if (!field) return t(`fieldErrors.${first[1]}`);
-    return t(first[1].endsWith('required') ? 'common.fillField' : 'common.fixField', { field });
+    const faults = Object.entries(form.faultsOf(values)).map(([path, code]) => ({
+      name: path.replace(/\..*/, ''),
+      code,
+    }));
+    const order = Object.keys(labels);
+    const [first] = faults.sort((a, b) => order.indexOf(a.name) - order.indexOf(b.name));
+    if (!first) return undefined;
+    const field = labels[first.name];
+    if (!field) return t(`fieldErrors.${first.code}`);
+    return t(/required|too_few/.test(first.code) ? 'common.fillField' : 'common.fixField', {
+      field,
+    });
   });
   const reason = online ? fault : t('common.needsConnection');
 

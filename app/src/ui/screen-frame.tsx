@@ -15,7 +15,7 @@ import { IconButton } from './button';
 import { column, Row, Stack } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { ToastOutlet } from './toast';
+import { dropToastAction, ToastOutlet } from './toast';
 
 export interface FrameProps {
   /** The heading, and the browser's title for the page. */
@@ -62,6 +62,7 @@ export function ScreenFrame({
   useEffect(() => {
     if (focused && wasAway.current) onReturn();
     wasAway.current = !focused;
+    return focused ? dropToastAction : undefined;
   }, [focused]);
 
   function refresh(by: 'pull' | 'button') {
@@ -98,7 +99,13 @@ export function ScreenFrame({
           gap={0}
           style={[
             column,
-            { minHeight: 60, paddingVertical: 6, paddingLeft: pushed ? 4 : 16, paddingRight: 4 },
+            {
+              minHeight: 60,
+              paddingTop: subtitle ? 12 : 6,
+              paddingBottom: 6,
+              paddingLeft: pushed ? 4 : 16,
+              paddingRight: 4,
+            },
           ]}
         >
           {pushed && (

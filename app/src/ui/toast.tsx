@@ -22,6 +22,11 @@ export function showToast(message: string, action?: Toast['action']): void {
   announce(message);
 }
 
+/** An action such as Undo belongs to the screen that offered it, and leaves with that screen. */
+export function dropToastAction(): void {
+  if (current.get()?.action) current.set(undefined);
+}
+
 /** Floats the toast above whatever follows it. Screen and Sheet each have one; the newest draws. */
 export function ToastOutlet(): ReactNode {
   const { colors } = useTheme();

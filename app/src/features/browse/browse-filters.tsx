@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Area } from '../../api/kitchens';
+import { toggled } from '../../components/choice-chips';
 import { DietShape } from '../../components/diet-mark';
 import { Chip } from '../../ui/chip';
 import { Row, Stack } from '../../ui/layout';
@@ -20,10 +21,6 @@ export function BrowseFilters({
   const { t } = useTranslation();
   const { areaIds } = choices;
   const choose = (change: Partial<BrowseChoices>) => browseChoices.set({ ...choices, ...change });
-  const toggle = (id: string) =>
-    choose({
-      areaIds: areaIds.includes(id) ? areaIds.filter((other) => other !== id) : [...areaIds, id],
-    });
   return (
     <Stack gap={4}>
       <Segmented
@@ -55,7 +52,7 @@ export function BrowseFilters({
               key={id}
               label={name}
               selected={areaIds.includes(id)}
-              onPress={() => toggle(id)}
+              onPress={() => choose({ areaIds: toggled(areaIds, id) })}
             />
           ))}
         </Row>

@@ -12,10 +12,10 @@ import {
 import { useService } from '../../api/service';
 import { KitchenCard } from '../../components/kitchen-card';
 import { LanguageButton } from '../../components/language-button';
+import { PrivacyLink } from '../../components/privacy-link';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
 import { useStore } from '../../platform/store';
-import { Button } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
@@ -27,7 +27,6 @@ import { useMatches } from './use-matches';
 
 export function BrowseScreen(): ReactNode {
   const { t } = useTranslation();
-  const go = useGo();
   const demo = useService()?.demo;
   const today = useToday();
   const list = useKitchens();
@@ -94,15 +93,7 @@ export function BrowseScreen(): ReactNode {
           action={{ label: t('browse.clearFilters'), variant: 'secondary', onPress: clearFilters }}
         />
       }
-      after={
-        <Button
-          variant="quiet"
-          compact
-          icon="lock"
-          label={t('account.privacy.title')}
-          onPress={() => go.to('Privacy')}
-        />
-      }
+      after={<PrivacyLink />}
     />
   );
 }

@@ -53,9 +53,9 @@ export const listingLabels = (): Partial<Record<keyof ListingValues, string>> =>
   contactPhone: t('listing.phone'),
   diet: t('listing.diet'),
   areaIds: t('listing.areas'),
+  fssaiNumber: t('listing.fssai'),
   priceOneMeal: t('listing.prices'),
   priceTwoMeal: t('listing.prices'),
   priceThreeMeal: t('listing.prices'),
   menu: t('listing.menu'),
-  fssaiNumber: t('listing.fssai'),
 });

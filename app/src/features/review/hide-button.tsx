@@ -1,10 +1,9 @@
-import { limits, requiredNoteField } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
-import { TextSheet } from '../../components/text-sheet';
 import { Button } from '../../ui/button';
 import { showToast } from '../../ui/toast';
+import { OwnerNoteSheet } from './owner-note-sheet';
 
 export function HideButton({
   id,
@@ -34,14 +33,9 @@ export function HideButton({
         onPress={() => setAsking(true)}
       />
       {asking && (
-        <TextSheet
-          danger
+        <OwnerNoteSheet
           title={t('review.hideTitle', { name })}
           message={t('review.hideMessage')}
-          label={t('review.note')}
-          rule={requiredNoteField}
-          limit={limits.note}
-          lines={3}
           draftKey={['reviewer', 'hide', id]}
           submitLabel={t('review.hide')}
           onSubmit={hide.mutateAsync}

@@ -1,4 +1,4 @@
-import { limits, listingWarnings, requiredNoteField } from '@tiffin/core';
+import { listingWarnings } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { areaNames } from '../../api/kitchens';
@@ -7,7 +7,6 @@ import { CallButton } from '../../components/call-button';
 import { toastConflict, toastError } from '../../components/errors';
 import { ListingView } from '../../components/listing-view';
 import { WarningNotices } from '../../components/listing-warnings';
-import { TextSheet } from '../../components/text-sheet';
 import { WriteButton } from '../../components/write-button';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -15,6 +14,7 @@ import { Divider, Row } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
 import { ListingChanges } from './listing-changes';
 import { useAllAreas, type Reviewed } from './review-api';
+import { OwnerNoteSheet } from './owner-note-sheet';
 
 /** The newest revision with its flags. An edit leads with what changed and the decision. */
 export function ReviewedListing({ kitchen }: { kitchen: Reviewed }): ReactNode {
@@ -89,14 +89,9 @@ function Decision({ kitchen: { kitchenId: id, revisionId, listing } }: { kitchen
         onPress={approve.mutate}
       />
       {rejecting && (
-        <TextSheet
-          danger
+        <OwnerNoteSheet
           title={t('review.rejectTitle', { name })}
           message={t('review.rejectMessage')}
-          label={t('review.note')}
-          rule={requiredNoteField}
-          limit={limits.note}
-          lines={3}
           draftKey={['reviewer', 'reject', id]}
           submitLabel={t('review.reject')}
           onSubmit={reject.mutateAsync}

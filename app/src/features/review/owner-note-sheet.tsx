@@ -1,0 +1,21 @@
+import { limits, requiredNoteField } from '@tiffin/core';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextSheet } from '../../components/text-sheet';
+
+type Props = Omit<ComponentProps<typeof TextSheet>, 'label' | 'rule' | 'limit'>;
+
+/** Rejecting and hiding both need a note that the owner will read. */
+export function OwnerNoteSheet(sheet: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextSheet
+      danger
+      label={t('review.note')}
+      rule={requiredNoteField}
+      limit={limits.note}
+      lines={3}
+      {...sheet}
+    />
+  );
+}
