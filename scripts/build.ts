@@ -13,6 +13,14 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 
+// Required only on paths that the server never takes. Left out, a start need not parse them.
+const neverLoaded = [
+  'pg-native',
+  '@fastify/ajv-compiler',
+  '@fastify/fast-json-stringify-compiler',
+  'light-my-request',
+];
+
 const filesIn = (path: string): string[] =>
   statSync(path).isDirectory()
     ? readdirSync(path)
@@ -56,11 +64,12 @@ await step('server', 'dist/tiffin.js', ['server/src'], async () => {
     chunkNames: 'parts/[name]-[hash]',
     bundle: true,
     minifyWhitespace: true,
+    minifySyntax: true,
     lineLimit: 200,
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: ['better-sqlite3', 'pg-native'],
+    external: ['better-sqlite3', ...neverLoaded],
     // The bundled CommonJS packages expect `require`.
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

@@ -8,6 +8,10 @@ import { notFound } from './refusal';
 import { routes } from './routes';
 import { serveWeb } from './web/serve-web';
 
+function unused(): never {
+  throw new Error('No route has a JSON Schema.');
+}
+
 export async function buildApp(ctx: Context): Promise<FastifyInstance> {
   const { settings } = ctx;
   const loggerInstance: FastifyBaseLogger = ctx.log;
@@ -15,6 +19,8 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
+    // Routes parse with valibot, so Fastify's own compilers need never load.
+    schemaController: { compilersFactory: { buildValidator: unused, buildSerializer: unused } },
     bodyLimit: 256 * 1024,
     requestTimeout: 30_000,
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,

@@ -50,10 +50,33 @@ function open(file: string): Sqlite.Database {
   return sqlite;
 }
 
+/** Takes rows as arrays and names their cells here, which is faster than the driver's own objects. */
+function prepare(sqlite: Sqlite.Database, sql: string): SqliteStatement {
+  const statement = sqlite.prepare<[readonly unknown[]], unknown[]>(sql);
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  function toRow(cells: unknown[]): object {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = cells[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const cells of statement.iterate(parameters)) yield toRow(cells);
+    },
+  };
+}
+
 function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (sql) => sqlite.prepare(sql),
+    memoMethod: (sql) => prepare(sqlite, sql),
   });
   return { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() };
 }
