@@ -29,6 +29,6 @@ export const matchKey = (text: string): string =>
   foldDigits(cleanText(text)).replace(joiners, '').replace(/\s+/g, ' ').toLowerCase();
 
 /** For a character class: the letters and vowel signs of English, Devanagari and Bengali. */
-export const letter = 'a-z\\u0900-\\u0963\\u0980-\\u09e3';
+export const letter = '\\u0900-\\u0963\\u0980-\\u09e3a-z';
 
 export const betweenWords = new RegExp(`[^${letter}]+`);
