@@ -13,8 +13,9 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 
-// Required only on paths that the server never takes. Left out, a start need not parse them.
-const neverLoaded = [
+// Used only on paths that the server never takes. Left empty, they cost a start nothing.
+const neverUsed = [
+  'glob',
   'pg-native',
   '@fastify/ajv-compiler',
   '@fastify/fast-json-stringify-compiler',
@@ -69,7 +70,8 @@ await step('server', 'dist/tiffin.js', ['server/src'], async () => {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: ['better-sqlite3', ...neverLoaded],
+    external: ['better-sqlite3'],
+    alias: Object.fromEntries(neverUsed.map((name) => [name, 'data:text/javascript,'])),
     // The bundled CommonJS packages expect `require`.
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

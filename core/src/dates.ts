@@ -10,13 +10,24 @@ export const dayMs = 24 * hourMs;
 // India has no daylight saving, and Hermes has thrown on `timeZone: 'Asia/Kolkata'`.
 const indiaOffsetMs = 5.5 * hourMs;
 
-const utcDate = (ms: number): IsoDate => new Date(ms).toISOString().slice(0, 10);
+const two = (number: number): string => (number < 10 ? `0${number}` : String(number));
+
+// Not by toISOString, which is six times slower: every list and calendar runs through these.
+function utcDate(ms: number): IsoDate {
+  const date = new Date(ms);
+  return `${date.getUTCFullYear()}-${two(date.getUTCMonth() + 1)}-${two(date.getUTCDate())}`;
+}
+const utcTime = (ms: number): string =>
+  `${two(Math.floor(ms / hourMs) % 24)}:${two(Math.floor(ms / minuteMs) % 60)}`;
+
+/** ISO 8601, in UTC. */
+export const toInstant = (ms: number): string =>
+  `${utcDate(ms)}T${utcTime(ms)}:${two(Math.floor(ms / 1000) % 60)}.${String(ms % 1000).padStart(3, '0')}Z`;
 
 export const dateAt = (instant: number): IsoDate => utcDate(instant + indiaOffsetMs);
 
 /** The time of day in India, as `HH:mm`. */
-export const timeAt = (instant: number): string =>
-  new Date(instant + indiaOffsetMs).toISOString().slice(11, 16);
+export const timeAt = (instant: number): string => utcTime(instant + indiaOffsetMs);
 
 export const instantOf = (date: IsoDate, time = '00:00'): number =>
   Date.parse(`${date}T${time}:00Z`) - indiaOffsetMs;

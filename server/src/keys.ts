@@ -10,6 +10,7 @@ import { existsSync, linkSync, readFileSync, renameSync, rmSync, writeFileSync }
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { OperatorError } from './operator-error';
+import { stateFor } from './state-for';
 
 const keysSchema = v.object({
   /** ES256, as PEM. Signs tokens. */
@@ -61,12 +62,17 @@ export function readKeys({ dataDir, keys }: { dataDir: string; keys?: string }):
   );
 }
 
-export const publicKeyPem = (keys: Keys): string =>
-  createPublicKey(keys.signingKey).export({ type: 'spki', format: 'pem' }).toString();
+export const publicHalf = stateFor((keys: Keys) => {
+  const key = createPublicKey(keys.signingKey);
+  return {
+    pem: key.export({ type: 'spki', format: 'pem' }).toString(),
+    jwk: key.export({ format: 'jwk' }),
+  };
+});
 
 /** Names the keys without revealing them. */
 export const fingerprint = (keys: Keys): string =>
-  createHash('sha256').update(publicKeyPem(keys)).digest('base64url').slice(0, 16);
+  createHash('sha256').update(publicHalf(keys).pem).digest('base64url').slice(0, 16);
 
 /** A keyed hash. Its first part names the use, so that no two uses share a value. */
 export const keyedHash = (keys: Keys, ...parts: string[]): Buffer =>

@@ -1,5 +1,5 @@
 import { CompiledQuery } from 'kysely';
-import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { endOfTurn } from '../end-of-turn';
 import { stateFor } from '../state-for';
 import type { Db, Trx } from './database';
 import { faultOf } from './faults';

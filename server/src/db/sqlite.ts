@@ -11,6 +11,7 @@ import {
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { existsSync } from 'node:fs';
+import { compileFunction } from 'node:vm';
 import { faultOf } from './faults';
 
 class ImmediateDriver extends SqliteDriver {
@@ -50,19 +51,17 @@ function open(file: string): Sqlite.Database {
   return sqlite;
 }
 
-/** Takes rows as arrays and names their cells here, which is faster than the driver's own objects. */
+/** Takes rows as arrays and names their cells in one object literal, which is the fastest way. */
 function prepare(sqlite: Sqlite.Database, sql: string): SqliteStatement {
   const statement = sqlite.prepare<[readonly unknown[]], unknown[]>(sql);
   if (!statement.reader) return statement;
-  const names = statement
+  const fields = statement
     .raw()
     .columns()
-    .map(({ name }) => name);
-  function toRow(cells: unknown[]): object {
-    const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = cells[index]));
-    return row;
-  }
+    .map(({ name }, index) => `${JSON.stringify(name)}: cells[${index}]`);
+  const toRow = compileFunction(`return { ${fields.join()} }`, ['cells']) as (
+    cells: unknown[],
+  ) => object;
   return {
     reader: true,
     run: (parameters) => statement.run(parameters),

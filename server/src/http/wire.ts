@@ -12,8 +12,6 @@ export const instant = v.pipe(text, v.description('ISO 8601, in UTC'));
 export const meal = v.picklist(meals);
 export const slot = v.object({ date, meal });
 
-export const toInstant = (ms: number): string => new Date(ms).toISOString();
-
 export const pageQuery = { after: v.optional(idField) };
 export const next = v.pipe(optionalText, v.description('Send as `after` for the next page'));
 

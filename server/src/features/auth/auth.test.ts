@@ -2,7 +2,7 @@ import { dayMs, hourMs, minuteMs } from '@tiffin/core';
 import { createSigner } from 'fast-jwt';
 import { httpClient } from '../../../test/http';
 import { newCity, newKitchen, outcome, race } from '../../../test/jest';
-import { generateKeys, publicKeyPem } from '../../keys';
+import { generateKeys, publicHalf } from '../../keys';
 import { setReviewer } from './users';
 
 const phone = '+919876500001';
@@ -130,7 +130,7 @@ test('a token with another key, algorithm, issuer, audience or type opens nothin
   expect(await status(signed({}))).toBe(200);
   const forged = [
     signed({}, generateKeys().signingKey),
-    signed({}, publicKeyPem(city.ctx.keys).replaceAll('-', ''), 'HS256'),
+    signed({}, publicHalf(city.ctx.keys).pem.replaceAll('-', ''), 'HS256'),
     signed({}, '', 'none'),
     signed({ iss: 'other' }),
     signed({ aud: 'other' }),

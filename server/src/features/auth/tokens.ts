@@ -1,8 +1,9 @@
 import { createSigner, createVerifier } from 'fast-jwt';
-import { createPublicKey, type JsonWebKey } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import type { JsonWebKey } from 'node:crypto';
 import type { Context } from '../../context';
+import { fingerprint, publicHalf, type Keys } from '../../keys';
 import { stateFor } from '../../state-for';
-import { fingerprint, publicKeyPem, type Keys } from '../../keys';
 
 /** The issuer of every token, and the audience of those that open this app. */
 export const ownApp = 'home-tiffin';
@@ -25,14 +26,15 @@ const jwt = stateFor((keys: Keys) => ({
     kid: fingerprint(keys),
   }),
   verify: createVerifier({
-    key: publicKeyPem(keys),
+    key: publicHalf(keys).pem,
     algorithms: ['ES256'],
     allowedIss: ownApp,
     requiredClaims: ['iss', 'aud', 'sub', 'exp', 'type'],
     // The library reads the system clock, so `readToken` checks expiry against ours.
     ignoreExpiration: true,
-    cache: 10_000,
   }),
+  // The library's own cache hashes the token on each call, and keeps refused ones too.
+  verified: new LRUCache<string, Claims & { exp: number }>({ max: 10_000 }),
 }));
 
 const seconds = (ms: number): number => Math.floor(ms / 1000);
@@ -42,8 +44,10 @@ export const signToken = (ctx: Context, claims: Claims, expiresAt: number): stri
 
 /** The claims of a token that is ours and has not expired. */
 export function readToken(ctx: Context, token: string): Claims | undefined {
+  const { verify, verified } = jwt(ctx.keys);
   try {
-    const claims = jwt(ctx.keys).verify(token) as Claims & { exp: number };
+    const claims = verified.get(token) ?? (verify(token) as Claims & { exp: number });
+    verified.set(token, claims);
     return claims.exp > seconds(ctx.now()) ? claims : undefined;
   } catch {
     return undefined;
@@ -51,12 +55,5 @@ export function readToken(ctx: Context, token: string): Claims | undefined {
 }
 
 export const publicKeySet = ({ keys }: Context): { keys: JsonWebKey[] } => ({
-  keys: [
-    {
-      ...createPublicKey(keys.signingKey).export({ format: 'jwk' }),
-      kid: fingerprint(keys),
-      alg: 'ES256',
-      use: 'sig',
-    },
-  ],
+  keys: [{ ...publicHalf(keys).jwk, kid: fingerprint(keys), alg: 'ES256', use: 'sig' }],
 });

@@ -1,8 +1,8 @@
-import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { today, type Context } from '../../context';
-import { stateFor } from '../../state-for';
 import type { Trx } from '../../db/database';
 import { prepared } from '../../db/prepared';
+import { endOfTurn } from '../../end-of-turn';
+import { stateFor } from '../../state-for';
 
 /** Call in every transaction that changes what the public sees. */
 export async function touchCatalogue(trx: Trx): Promise<void> {

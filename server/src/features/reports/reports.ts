@@ -1,8 +1,7 @@
-import type { ReportReason } from '@tiffin/core';
+import { toInstant, type ReportReason } from '@tiffin/core';
 import type { Context } from '../../context';
 import { newId } from '../../db/ids';
 import { readPage } from '../../db/paging';
-import { toInstant } from '../../http/wire';
 import { liveKitchen } from '../catalogue/catalogue';
 import { countOrRefuse } from '../limits/counters';
 import { policies } from '../limits/policies';

@@ -4,6 +4,7 @@ import {
   planSizes,
   requestStatuses,
   statusOn,
+  toInstant,
   type IsoDate,
 } from '@tiffin/core';
 import * as v from 'valibot';
@@ -21,7 +22,6 @@ import {
   next,
   optionalText,
   text,
-  toInstant,
 } from '../../http/wire';
 import { notFound } from '../../refusal';
 import { isListedOrPaused } from '../catalogue/listed';

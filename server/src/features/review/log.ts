@@ -1,4 +1,4 @@
-import { reviewActions } from '@tiffin/core';
+import { reviewActions, toInstant } from '@tiffin/core';
 import type { Insertable } from 'kysely';
 import * as v from 'valibot';
 import type { Context } from '../../context';
@@ -6,7 +6,7 @@ import type { Trx } from '../../db/database';
 import { newId } from '../../db/ids';
 import { readPage } from '../../db/paging';
 import type { Tables } from '../../db/tables';
-import { instant, named, next, optionalText, text, toInstant } from '../../http/wire';
+import { instant, named, next, optionalText, text } from '../../http/wire';
 
 export async function logDecision(
   ctx: Context,

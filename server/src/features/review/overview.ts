@@ -1,8 +1,8 @@
-import { addDays, dayMs, earliestPendingStart, mondayOf } from '@tiffin/core';
+import { addDays, dayMs, earliestPendingStart, mondayOf, toInstant } from '@tiffin/core';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import { today, type Context } from '../../context';
-import { date, instant, integer, named, text, toInstant } from '../../http/wire';
+import { date, instant, integer, named, text } from '../../http/wire';
 import { areaCoverage } from '../areas/coverage';
 import { listedCards } from '../catalogue/catalogue';
 
@@ -21,33 +21,41 @@ export const overview = named(
       v.array(
         v.object({ kitchenId: text, name: text, phone: text, waiting: integer, since: instant }),
       ),
-      v.description('The 20 kitchens with the most requests that have waited over a day'),
+      v.description('Of kitchens with requests over a day old, the 20 that have waited longest'),
     ),
   }),
 );
 type Overview = v.InferOutput<typeof overview>;
 
+/** Walks the waiting requests from the oldest, and stops at the twentieth kitchen. */
 async function unansweredKitchens(ctx: Context): Promise<Overview['unanswered']> {
-  const backlog = ctx.db
+  const overdue = ctx.db
     .selectFrom('requests')
-    .select((eb) => [
-      'kitchenId',
-      eb.fn.countAll<number>().as('waiting'),
-      eb.fn.min<number>('createdAt').as('since'),
-    ])
+    .select(['id', 'kitchenId', 'createdAt'])
     .where('status', '=', sql.lit('pending'))
     .where('startDate', '>=', earliestPendingStart(today(ctx)))
-    .where('createdAt', '<', ctx.now() - dayMs)
-    .groupBy('kitchenId')
-    .orderBy('waiting', 'desc')
-    .limit(20);
+    .where('createdAt', '<', ctx.now() - dayMs);
+  const sameKitchen = overdue
+    .clearSelect()
+    .where('kitchenId', '=', sql.ref<string>('oldest.kitchenId'));
   const rows = await ctx.db
-    .selectFrom(backlog.as('backlog'))
-    .innerJoin('kitchens', 'kitchens.id', 'backlog.kitchenId')
+    .selectFrom(overdue.as('oldest'))
+    .innerJoin('kitchens', 'kitchens.id', 'oldest.kitchenId')
     .innerJoin('revisions', 'revisions.id', 'kitchens.liveRevisionId')
-    .select(['backlog.kitchenId', 'name', 'phone', 'waiting', 'since'])
-    .orderBy('waiting', 'desc')
-    .orderBy('since')
+    .select(['oldest.kitchenId', 'name', 'phone', 'oldest.createdAt as since'])
+    .select(
+      sameKitchen
+        .select((eb) => eb.fn.countAll<number>().as('count'))
+        .$asScalar()
+        .as('waiting'),
+    )
+    .where(
+      'oldest.id',
+      '=',
+      sameKitchen.select('id').orderBy('createdAt').orderBy('id').limit(sql.lit(1)),
+    )
+    .orderBy('oldest.createdAt')
+    .limit(sql.lit(20))
     .execute();
   return rows.map((row) => ({ ...row, since: toInstant(row.since) }));
 }

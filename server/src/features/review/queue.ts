@@ -1,10 +1,10 @@
-import { listingStatuses, matchKey, readPhone } from '@tiffin/core';
+import { listingStatuses, matchKey, readPhone, toInstant } from '@tiffin/core';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';
-import { flag, instant, integer, named, optionalText, text, toInstant } from '../../http/wire';
+import { flag, instant, integer, named, optionalText, text } from '../../http/wire';
 import { notFound } from '../../refusal';
 import { isListed } from '../catalogue/listed';
 import { loadVersions } from '../listings/revisions';

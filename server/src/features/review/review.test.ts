@@ -97,3 +97,17 @@ test('the overview counts requests, and names kitchens that leave them a day', a
     [{ kitchenId: kitchen.id, waiting: 1 }],
   ]);
 });
+
+test('unanswered kitchens come once each, the longest wait first', async () => {
+  const { city, kitchen: busy, diner } = await newKitchen();
+  const slow = await city.listedKitchen();
+  const since = new Date(city.ctx.now()).toISOString();
+  await city.pendingRequest(diner, slow);
+  city.clock.advance(hourMs);
+  for (const each of [diner, await city.signIn()]) await city.pendingRequest(each, busy);
+  city.clock.advance(25 * hourMs);
+  expect((await city.reviewer.ok('GET /review/overview')).unanswered).toMatchObject([
+    { kitchenId: slow.id, waiting: 1, since },
+    { kitchenId: busy.id, waiting: 2 },
+  ]);
+});
