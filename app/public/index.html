@@ -32,6 +32,9 @@
       #root {
         display: flex;
       }
+      still-page ~ #root {
+        visibility: hidden;
+      }
       :focus-visible:not(input, textarea) {
         outline: 2px solid var(--accent);
         outline-offset: 1px;

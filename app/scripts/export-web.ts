@@ -6,6 +6,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { exportForWeb, inScratchFolder } from './expo';
 import { tuneFirstVisit } from './first-visit';
 import { writeServiceWorker } from './service-worker';
+import { writeStill } from './still';
 
 async function precompress(folder: string) {
   const names = await readdir(folder, { recursive: true });
@@ -26,6 +27,7 @@ async function exportWeb(folder: string, outDir: string) {
   await tuneFirstVisit(folder);
   await writeServiceWorker(folder);
   await precompress(folder);
+  await writeStill(folder);
   await rm(path.join(outDir, '_expo'), { recursive: true, force: true });
   await cp(folder, outDir, { recursive: true });
 }

@@ -6,9 +6,9 @@ import { queryClient } from './api/query-client';
 import { ownerSession } from './api/sessions';
 import { startApi } from './api/start';
 import { startI18n } from './i18n/i18n';
+import { AfterFirstScreen } from './navigation/after-first-screen';
 import { CrashBoundary } from './navigation/crash-boundary';
 import { Navigation } from './navigation/navigation';
-import { OfflineCopy } from './navigation/offline-copy';
 import { landOn } from './platform/landing';
 import { adoptNewBuild } from './platform/offline-copy';
 import { ThemeProvider } from './ui/theme';
@@ -33,7 +33,7 @@ export function App(): ReactNode {
           <CrashBoundary>
             <Navigation />
           </CrashBoundary>
-          <OfflineCopy />
+          <AfterFirstScreen />
         </QueryClientProvider>
       </ThemeProvider>
     </SafeAreaProvider>

@@ -1,7 +1,6 @@
 import { dateAt, minuteMs, type IsoDate } from '@tiffin/core';
-import { useSyncExternalStore } from 'react';
 import * as v from 'valibot';
-import { createSavedStore } from '../platform/store';
+import { createSavedStore, useStore } from '../platform/store';
 
 /** How far the server's clock is ahead of this device's. The server decides what today is. */
 export const clockOffset = createSavedStore({
@@ -21,12 +20,10 @@ function followClock(listener: () => void) {
   };
 }
 
-/** The server's time in epoch milliseconds, to the minute. */
-export const useNow = (): number =>
-  useSyncExternalStore(
-    followClock,
-    () => Math.floor(toServerTime(Date.now()) / minuteMs) * minuteMs,
-  );
+const useClock = <T>(read: (now: number) => T) =>
+  useStore({ subscribe: followClock, get: () => read(toServerTime(Date.now())) });
 
-export const useToday = (): IsoDate =>
-  useSyncExternalStore(followClock, () => dateAt(toServerTime(Date.now())));
+/** The server's time in epoch milliseconds, to the minute. */
+export const useNow = (): number => useClock((now) => now - (now % minuteMs));
+
+export const useToday = (): IsoDate => useClock(dateAt);

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { watchConnection } from '../platform/network';
+import { useStore } from '../platform/store';
 import { isTemporary } from './api-error';
 import type { Scope } from './scope';
 
@@ -19,19 +19,23 @@ export const queryClient = new QueryClient({
   },
 });
 
-onlineManager.setEventListener(watchConnection);
+/** Has queries refresh when the connection, or the app, comes back. */
+export function watchDevice(): void {
+  onlineManager.setEventListener(watchConnection);
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}
 
-focusManager.setEventListener((setFocused) => {
-  const subscription = AppState.addEventListener('change', (state) =>
-    setFocused(state === 'active'),
-  );
-  return () => subscription.remove();
-});
+const connection = {
+  subscribe: (listener: () => void) => onlineManager.subscribe(listener),
+  get: () => onlineManager.isOnline(),
+};
 
-const followConnection = (listener: () => void) => onlineManager.subscribe(listener);
-
-export const useOnline = (): boolean =>
-  useSyncExternalStore(followConnection, () => onlineManager.isOnline());
+export const useOnline = (): boolean => useStore(connection);
 
 /** Fetches again whatever is on screen from this scope. */
 export const refreshScope = (scope: Scope): Promise<void> =>

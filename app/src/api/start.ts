@@ -1,7 +1,7 @@
 import type { Store } from '../platform/store';
 import { clockOffset } from './clock';
 import { clearDrafts, drafts } from './drafts';
-import { queryClient } from './query-client';
+import { queryClient, watchDevice } from './query-client';
 import type { Scope } from './scope';
 import { dinerSession, ownerSession } from './sessions';
 import { restoreQueries } from './stored-queries';
@@ -28,6 +28,7 @@ function eraseWith<T>(session: Store<T | null>, holderOf: (session: T) => string
 
 /** Reads everything that the device has stored. The first screen waits for it. */
 export async function startApi(): Promise<void> {
+  watchDevice();
   await Promise.all([
     dinerSession.loaded,
     ownerSession.loaded,

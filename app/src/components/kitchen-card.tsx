@@ -10,14 +10,15 @@ import { useTheme } from '../ui/theme';
 import { DietMark } from './diet-mark';
 import { KitchenTile } from './kitchen-tile';
 import { Price } from './price';
+import { kitchenPath } from './routes';
 import { TodaysDishes } from './todays-dishes';
 
 interface Props {
-  kitchen: { name: string; diet: Diet; lowestPrice: number; full?: boolean };
+  kitchen: { id: string; name: string; diet: Diet; lowestPrice: number; full?: boolean };
   areaNames: readonly string[];
   /** Today's dishes. */
   dishes: readonly string[];
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 const areasShown = 3;
@@ -28,7 +29,13 @@ export function KitchenCard({ kitchen, areaNames, dishes, onPress }: Props): Rea
   const areas = areaNames.slice(0, areasShown).join(', ');
   const hidden = areaNames.length - areasShown;
   return (
-    <Card onPress={onPress} gap={10} style={{ padding: 12 }} testID="kitchen-card">
+    <Card
+      href={kitchenPath(kitchen.id)}
+      onPress={onPress}
+      gap={10}
+      style={{ padding: 12 }}
+      testID="kitchen-card"
+    >
       <Row gap={12} align="flex-start">
         <View aria-hidden>
           <KitchenTile size={largeText ? 48 : 72} />

@@ -43,6 +43,9 @@ export type TabRoute = Route<keyof Tabs> & {
   useBadge?: () => number;
 };
 
+/** A kitchen's page, which anyone can open. */
+export const kitchenPath = (id: string): string => `/kitchen/${id}`;
+
 type Args<Params> = undefined extends Params ? [params?: Params] : [params: Params];
 
 export interface Go {

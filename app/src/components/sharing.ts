@@ -5,6 +5,7 @@ import { publicLink } from '../platform/address';
 import { copyText } from '../platform/clipboard';
 import { shareText } from '../platform/share';
 import { showToast } from '../ui/toast';
+import { kitchenPath } from './routes';
 
 export async function copyWithToast(text: string): Promise<void> {
   showToast(t((await copyText(text)) ? 'common.copied' : 'common.copyFailed'));
@@ -15,7 +16,7 @@ export async function shareOrCopy(text: string): Promise<void> {
   if (!(await shareText(text))) await copyWithToast(text);
 }
 
-export const kitchenLink = (id: string): string => publicLink(`/kitchen/${id}`);
+export const kitchenLink = (id: string): string => publicLink(kitchenPath(id));
 
 export const shareKitchen = (id: string, listing: Listing): Promise<void> =>
   shareOrCopy(

@@ -11,6 +11,8 @@ import { Skeleton } from '../ui/skeleton';
 import { AccessNeeded, useHolder } from './access';
 import { CrashBoundary } from './crash-boundary';
 
+export const codeKey = (routeName: string): string[] => ['code', routeName];
+
 /** Checks access, fetches the route's code, and starts the screen afresh for a different person. */
 export function RouteScreen({ route }: { route: Route<string> }): ReactNode {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function RouteScreen({ route }: { route: Route<string> }): ReactNode {
   const holder = useHolder(route.access);
   // Not React.lazy, which never tries again after a failure and holds its fallback for 300 ms.
   const code = useQuery({
-    queryKey: ['code', route.name],
+    queryKey: codeKey(route.name),
     async queryFn() {
       await loadSharedCode();
       return 'load' in route ? route.load() : route.screen;

@@ -26,8 +26,8 @@ export function createStore<T>(initial: T): Store<T> {
   };
 }
 
-export function useStore<T>(store: Store<T>): T {
-  return useSyncExternalStore(store.subscribe, store.get);
+export function useStore<T>(store: Omit<Store<T>, 'set'>): T {
+  return useSyncExternalStore(store.subscribe, store.get, store.get);
 }
 
 interface SavedOptions<T> {

@@ -10,9 +10,10 @@ interface Props extends Pick<ViewProps, 'style' | 'children' | 'role' | 'aria-la
   flush?: boolean;
   /** Makes the whole card one control, so it must hold no other. */
   onPress?: () => void;
+  href?: string;
 }
 
-export function Card({ tone, gap = 12, flush, onPress, style, ...rest }: Props): ReactNode {
+export function Card({ tone, gap = 12, flush, onPress, href, style, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
   const look = [
     {
@@ -25,7 +26,7 @@ export function Card({ tone, gap = 12, flush, onPress, style, ...rest }: Props):
     style,
   ];
   return onPress ? (
-    <Tappable onPress={onPress} style={look} {...rest} />
+    <Tappable onPress={onPress} href={href} style={look} {...rest} />
   ) : (
     <View style={look} {...rest} />
   );

@@ -34,6 +34,7 @@ export function ListScreen<T>({
     <ScreenFrame {...frame}>
       {(refreshControl) => (
         <FlatList
+          testID="page"
           data={items}
           keyExtractor={keyOf}
           renderItem={({ item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>}

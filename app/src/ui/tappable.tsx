@@ -7,22 +7,35 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { pressOnSpace } from '../platform/accessibility';
+import { isStill } from '../platform/still';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** Makes it a link on the web. A press still calls `onPress`, and loads no page. */
+  href?: string;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
 /** The base of every control: it has a role, shows a press and works by keyboard. */
-export function Tappable({ role = 'button', onPress, style, ...rest }: Props): ReactNode {
+export function Tappable({
+  href,
+  role = href ? 'link' : 'button',
+  onPress,
+  style,
+  ...rest
+}: Props): ReactNode {
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (href) event.preventDefault();
+        onPress();
+      }}
       {...(role !== 'button' && !rest.disabled && pressOnSpace(onPress))}
       style={({ pressed }) => [style, pressed && { opacity: 0.65 }]}
       {...rest}
+      {...(href ? { href } : isStill && { disabled: true })}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useId, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { describeField } from '../platform/accessibility';
 import { afterTap } from '../platform/after-tap';
+import { isStill } from '../platform/still';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
@@ -23,7 +24,6 @@ export interface TextFieldProps
       | 'enterKeyHint'
       | 'onSubmitEditing'
       | 'textContentType'
-      | 'readOnly'
       | 'testID'
     > {
   value: string;
@@ -90,6 +90,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           {...describeField({ id: noteId, text: error ?? hint, invalid: Boolean(error) })}
+          readOnly={isStill}
           multiline={lines > 1}
           placeholderTextColor={colors.muted}
           onFocus={() => setFocused(true)}

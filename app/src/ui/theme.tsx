@@ -2,7 +2,7 @@ import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { systemScalesText, useFontScale } from '../platform/font-scale';
 
-const light = {
+export const light = {
   background: '#FBF7F1',
   surface: '#FFFFFF',
   sunken: '#F2EBE1',
@@ -23,7 +23,7 @@ const light = {
   scrim: '#17130F99',
 };
 
-const dark: typeof light = {
+export const dark: typeof light = {
   background: '#17130F',
   surface: '#231D18',
   sunken: '#2E2620',
@@ -90,9 +90,9 @@ export interface Theme {
   };
 }
 
-function createTheme(isDark: boolean, fontScale: number): Theme {
+function createTheme(isDark: boolean, fontScale: number, colors = isDark ? dark : light): Theme {
   return {
-    colors: isDark ? dark : light,
+    colors,
     isDark,
     fontScale,
     largeText: fontScale >= 1.3,
@@ -106,10 +106,16 @@ function createTheme(isDark: boolean, fontScale: number): Theme {
 
 const ThemeContext = createContext(createTheme(false, 1));
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+export function ThemeProvider({
+  colors,
+  children,
+}: {
+  colors?: Theme['colors'];
+  children: ReactNode;
+}): ReactNode {
   const isDark = useColorScheme() === 'dark';
   const fontScale = useFontScale();
-  const theme = useMemo(() => createTheme(isDark, fontScale), [isDark, fontScale]);
+  const theme = useMemo(() => createTheme(isDark, fontScale, colors), [isDark, fontScale, colors]);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -12,13 +12,15 @@ const compressors = {
 export type Encoding = keyof typeof compressors;
 
 /** A public answer that is serialised, tagged and compressed once, however often it is sent. */
-export class StoredJson {
+export class Stored {
+  readonly type: string;
   readonly bytes: Buffer;
   readonly etag: string;
   readonly #compressed: Partial<Record<Encoding, Promise<Buffer>>> = {};
 
-  constructor(value: unknown) {
-    this.bytes = Buffer.from(JSON.stringify(value));
+  constructor(mediaType: string, text: string) {
+    this.type = `${mediaType}; charset=utf-8`;
+    this.bytes = Buffer.from(text);
     this.etag = `W/"${createHash('sha1').update(this.bytes).digest('base64url')}"`;
   }
 

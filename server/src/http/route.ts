@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { Context } from '../context';
 import { parseOrRefuse } from '../refusal';
-import { Download, StoredJson } from './answers';
+import { Download, Stored } from './answers';
 
 export interface Diner {
   kind: 'diner';
@@ -69,7 +69,7 @@ export interface Route extends Contract {
   run: (ctx: Context, call: Call) => Promise<unknown>;
 }
 
-type Handled<Answer> = Answer extends Schema ? v.InferInput<Answer> | StoredJson : unknown;
+type Handled<Answer> = Answer extends Schema ? v.InferInput<Answer> | Stored : unknown;
 
 export function route<
   A extends Access,
@@ -97,7 +97,7 @@ export function route<
         body: body && parseOrRefuse(body, call.body ?? {}),
       };
       const result = await handle(ctx, parsed as Parameters<typeof handle>[1]);
-      if (result instanceof StoredJson || result instanceof Download) return result;
+      if (result instanceof Stored || result instanceof Download) return result;
       // Parsing drops whatever the schema does not declare.
       return answer && v.parse(answer, result);
     },

@@ -1,10 +1,11 @@
 import { idField } from '@tiffin/core';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import type { Context } from '../context';
 import { notFound } from '../refusal';
-import { Download, StoredJson } from './answers';
+import { Download, Stored } from './answers';
 import { successStatus, type Access, type Callers, type Route } from './route';
+import { sendStored } from './send-stored';
 
 export type Authenticate = (
   ctx: Context,
@@ -13,28 +14,6 @@ export type Authenticate = (
 ) => Promise<Callers[Access]>;
 
 const privateHeaders = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
-const publicHeaders = {
-  // Kept by the client, but checked on every use: an unchanged answer costs a 304.
-  'cache-control': 'no-cache',
-  'content-type': 'application/json; charset=utf-8',
-  'x-content-type-options': 'nosniff',
-  vary: 'accept-encoding',
-};
-
-async function sendStored(
-  stored: StoredJson,
-  { headers }: FastifyRequest,
-  reply: FastifyReply,
-): Promise<Buffer | undefined> {
-  reply.headers(publicHeaders).header('etag', stored.etag);
-  if (headers['if-none-match'] === stored.etag) return void reply.code(304);
-  const encoding = (['br', 'gzip'] as const).find((name) =>
-    headers['accept-encoding']?.includes(name),
-  );
-  if (!encoding || stored.bytes.length < 512) return stored.bytes;
-  reply.header('content-encoding', encoding);
-  return stored.compressed(encoding);
-}
 
 /** Guard, then schema, then use case, for each route. */
 export function serveRoutes(
@@ -70,7 +49,7 @@ export function serveRoutes(
           idempotencyKey: headers['idempotency-key'],
           address: () => request.ip,
         });
-        if (answer instanceof StoredJson) return sendStored(answer, request, reply);
+        if (answer instanceof Stored) return sendStored(answer, reply);
         reply.code(successStatus(route)).headers(privateHeaders);
         if (!(answer instanceof Download)) return answer;
         reply

@@ -1,16 +1,14 @@
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import { idField } from '@tiffin/core';
+import { idField, languages, type Language } from '@tiffin/core';
 import type { FastifyInstance } from 'fastify';
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import Negotiator from 'negotiator';
 import * as v from 'valibot';
 import type { Context } from '../context';
-import { activeAreas } from '../features/areas/areas';
-import { liveKitchen } from '../features/catalogue/catalogue';
-import { notFound } from '../refusal';
+import { sendStored } from '../http/send-stored';
+import { notFound, Refusal } from '../refusal';
 import { routes } from '../routes';
-import { kitchenPage } from './kitchen-page';
+import { firstPage } from './pages';
 
 const apiRoots = new Set(routes.map(({ path }) => path.split('/')[1]));
 
@@ -41,26 +39,21 @@ export async function serveWeb(
     cacheControl: false,
   });
 
-  app.get<{ Params: { id: string } }>('/kitchen/:id', async ({ params: { id } }, reply) => {
-    reply.header('cache-control', 'no-cache');
-    const page = await readFile(join(root, 'index.html'), 'utf8');
-    // Without the kitchen, the app itself says why.
-    const kitchen = v.is(idField, id)
-      ? await liveKitchen(ctx.db, id).catch(() => undefined)
-      : undefined;
-    const areas = kitchen
-      ? (await activeAreas(ctx.db)).filter((area) => kitchen.areaIds.includes(area.id))
-      : [];
-    reply.type('text/html; charset=utf-8');
-    return kitchen
-      ? kitchenPage(
-          page,
-          kitchen,
-          areas.map(({ name }) => name),
-          ctx.settings.publicUrl,
-        )
-      : page;
-  });
+  for (const path of ['/', '/kitchen/:id']) {
+    app.get<{ Params: { id?: string } }>(path, async (request, reply) => {
+      const language = (new Negotiator(request).language(languages) ?? 'en') as Language;
+      try {
+        const { id } = request.params;
+        if (!v.is(v.optional(idField), id)) throw notFound();
+        const page = await firstPage(ctx, root, language, id);
+        return await sendStored(page, reply, 'accept-encoding, accept-language');
+      } catch (err) {
+        if (!(err instanceof Refusal)) ctx.log.error({ err }, 'first screen not drawn');
+        // The app itself says what is wrong, or shows its stored copy.
+        return reply.header('cache-control', 'no-cache').sendFile('index.html');
+      }
+    });
+  }
 
   app.get<{ Params: { '*': string } }>('/*', ({ params: { '*': path } }, reply) => {
     if (apiRoots.has(path.split('/')[0])) throw notFound();

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
+import type { Stored } from '../../http/answers';
 import { stateFor } from '../../state-for';
 import { catalogueEdition } from './version';
 
@@ -26,3 +27,9 @@ export function catalogueCache<T extends object>(
     return state.values.get(key) ?? state.values.forceFetch(key, { context: build });
   };
 }
+
+// The extra kilobyte stands for the entry itself, so that small answers cannot pile up unseen.
+export const publicAnswer = catalogueCache<Stored>(
+  24 * 2 ** 20,
+  ({ bytes }) => bytes.length + 1024,
+);

@@ -2,12 +2,12 @@ import { dayOf, lowestPrice, matchesFilter, type KitchenFilter } from '@tiffin/c
 import { today, type Context } from '../../context';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { StoredJson } from '../../http/answers';
+import { Stored } from '../../http/answers';
 import { notFound } from '../../refusal';
 import { activeAreas } from '../areas/areas';
 import { cutoffsOf } from '../listings/kitchens';
 import { activeAreaIds, listingColumns, toListing } from '../listings/revisions';
-import { catalogueCache } from './cache';
+import { catalogueCache, publicAnswer } from './cache';
 import { isListed, isListedOrPaused } from './listed';
 import type { Card, KitchenDetail } from './wire';
 
@@ -64,23 +64,17 @@ export const listedCards = (ctx: Context): Promise<Card[]> =>
     });
   });
 
-// The extra kilobyte stands for the entry itself, so that small answers cannot pile up unseen.
-const rememberJson = catalogueCache<StoredJson>(24 * 2 ** 20, (json) => json.bytes.length + 1024);
+const publicJson = (ctx: Context, key: string, build: () => Promise<unknown>): Promise<Stored> =>
+  publicAnswer(ctx, key, async () => new Stored('application/json', JSON.stringify(await build())));
 
-const publicAnswer = (
-  ctx: Context,
-  key: string,
-  build: () => Promise<unknown>,
-): Promise<StoredJson> => rememberJson(ctx, key, async () => new StoredJson(await build()));
-
-export const browseAnswer = (ctx: Context, filter: KitchenFilter): Promise<StoredJson> =>
-  publicAnswer(ctx, `browse ${filter.diet ?? ''} ${filter.areaIds.join()}`, async () => ({
+export const browseAnswer = (ctx: Context, filter: KitchenFilter): Promise<Stored> =>
+  publicJson(ctx, `browse ${filter.diet ?? ''} ${filter.areaIds.join()}`, async () => ({
     date: today(ctx),
     kitchens: (await listedCards(ctx)).filter((card) => matchesFilter(card, filter)),
   }));
 
-export const kitchenAnswer = (ctx: Context, id: string): Promise<StoredJson> =>
-  publicAnswer(ctx, `kitchen ${id}`, () => liveKitchen(ctx.db, id));
+export const kitchenAnswer = (ctx: Context, id: string): Promise<Stored> =>
+  publicJson(ctx, `kitchen ${id}`, () => liveKitchen(ctx.db, id));
 
-export const areasAnswer = (ctx: Context): Promise<StoredJson> =>
-  publicAnswer(ctx, 'areas', async () => ({ areas: await activeAreas(ctx.db) }));
+export const areasAnswer = (ctx: Context): Promise<Stored> =>
+  publicJson(ctx, 'areas', async () => ({ areas: await activeAreas(ctx.db) }));

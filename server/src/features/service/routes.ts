@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { route } from '../../http/route';
-import { flag, integer, optionalText } from '../../http/wire';
+import { flag } from '../../http/wire';
 import { catalogueEdition } from '../catalogue/version';
+import { about, aboutService } from './about';
 
 export const serviceRoutes = [
   route(
@@ -17,12 +18,8 @@ export const serviceRoutes = [
     {
       summary: "The mode, the server's time and the operator's contact",
       access: 'anyone',
-      answer: v.object({ demo: flag, now: integer, contact: optionalText }),
+      answer: about,
     },
-    ({ settings, now }) => ({
-      demo: settings.mode === 'demo',
-      now: now(),
-      contact: settings.contact,
-    }),
+    aboutService,
   ),
 ];

@@ -3,16 +3,17 @@ import { en } from '@tiffin/core/locales/en';
 import escapeHtml from 'escape-html';
 
 /** The app's page with one kitchen's title and description, for previews that run no script. */
-export function kitchenPage(
+export function withLinkPreview(
   page: string,
   kitchen: Listing,
-  areaNames: string[],
+  areas: readonly { id: string; name: string }[],
   publicUrl: string | undefined,
 ): string {
   const price = en.common.fromPerMonth.replace(
     '{{price}}',
     `₹${lowestPrice(kitchen).toLocaleString('en-IN')}`,
   );
+  const areaNames = areas.filter(({ id }) => kitchen.areaIds.includes(id)).map(({ name }) => name);
   const title = escapeHtml(`${kitchen.name} · ${en.common.appName}`);
   const description = escapeHtml(
     [en.common.diet[kitchen.diet], price, areaNames.join(', ')].join(' · '),

@@ -1,0 +1,2 @@
+// The web twin needs a page as it loads, and the phone's does not.
+export * from './font-scale.js';

@@ -1,0 +1,25 @@
+import type { FastifyReply } from 'fastify';
+import type { Stored } from './answers';
+
+const publicHeaders = {
+  // Kept by the client, but checked on every use: an unchanged answer costs a 304.
+  'cache-control': 'no-cache',
+  'x-content-type-options': 'nosniff',
+};
+
+/** Sets the reply's headers, and gives its body. `vary` names the headers that chose it. */
+export async function sendStored(
+  stored: Stored,
+  reply: FastifyReply,
+  vary = 'accept-encoding',
+): Promise<Buffer | undefined> {
+  const { headers } = reply.request;
+  reply.headers(publicHeaders).type(stored.type).header('etag', stored.etag).header('vary', vary);
+  if (headers['if-none-match'] === stored.etag) return void reply.code(304);
+  const encoding = (['br', 'gzip'] as const).find((name) =>
+    headers['accept-encoding']?.includes(name),
+  );
+  if (!encoding || stored.bytes.length < 512) return stored.bytes;
+  reply.header('content-encoding', encoding);
+  return stored.compressed(encoding);
+}
