@@ -2,7 +2,6 @@
 import { ServerContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { Language } from '@tiffin/core';
-import { changeLanguage } from 'i18next';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { Dimensions, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -31,8 +30,6 @@ const phone = { x: 0, y: 0, width: 360, height: 740, scale: 1, fontScale: 1 };
 const noInsets = { top: 0, right: 0, bottom: 0, left: 0 };
 Dimensions.set({ window: phone, screen: phone });
 
-const started = startI18n();
-
 // The server cannot know the device's colour scheme, so CSS chooses.
 const colors = Object.fromEntries(
   Object.keys(light).map((name) => [name, `var(--${name})`]),
@@ -48,13 +45,9 @@ const rules = `
 @media (prefers-color-scheme: dark) { :host { ${declare(dark)} } }
 [aria-disabled], [readonly] { opacity: 0.6; }`;
 
-/** The markup of a `<still-page>`, drawn by the app's own screens. */
-export async function drawStill(scene: Scene): Promise<string> {
+async function draw(scene: Scene): Promise<string> {
   const { path, language, service, areas, kitchens, kitchen } = scene;
-  await started;
   await chooseLanguage(language);
-  // Nothing below waits, so no other call can change the language or the answers meanwhile.
-  void changeLanguage(language);
   clockOffset.set(service.now - Date.now());
   queryClient.clear();
   queryClient.setQueryData(serviceKey, service);
@@ -77,4 +70,13 @@ export async function drawStill(scene: Scene): Promise<string> {
   const style = sheetOf.getSheet().textContent + rules;
   // A closed root keeps this second copy of the screen, and its styles, apart from the app's.
   return `<still-page lang="${language}"><template shadowrootmode="closed"><style>${style}</style>${markup}</template></still-page>`;
+}
+
+let last: Promise<unknown> = startI18n();
+
+/** The markup of a `<still-page>`. Calls take turns, since the app has one language and one cache. */
+export function drawStill(scene: Scene): Promise<string> {
+  const still = last.then(() => draw(scene));
+  last = still.catch(() => undefined);
+  return still;
 }

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { currentLanguage } from '../i18n/i18n';
+import { currentLanguage, useTranslation } from '../i18n/i18n';
 import { send, sendWith } from './client';
 import { useApiQuery } from './queries';
 import { dinerSession, ownerSession, useDiner, useOwner, type OwnerSession } from './sessions';

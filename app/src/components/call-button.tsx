@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { dial } from '../platform/dialer';
 import { Button, IconButton, type ButtonProps } from '../ui/button';
 import { Sheet } from '../ui/sheet';

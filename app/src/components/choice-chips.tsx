@@ -1,7 +1,7 @@
 import type { Meal } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Area } from '../api/kitchens';
+import { useTranslation } from '../i18n/i18n';
 import { Chip, ChipGroup } from '../ui/chip';
 import { Field, type FieldProps } from '../ui/field';
 import type { BoundField } from './form-fields';

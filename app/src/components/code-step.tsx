@@ -1,9 +1,9 @@
 import { smsCodeField } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useService } from '../api/service';
 import { formatPhone } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Button } from '../ui/button';
 import { Row } from '../ui/layout';
 import { Notice } from '../ui/notice';

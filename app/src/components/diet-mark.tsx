@@ -1,7 +1,7 @@
 import type { Diet } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n/i18n';
 import { Path, Svg } from '../platform/svg';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';

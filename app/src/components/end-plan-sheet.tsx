@@ -1,10 +1,10 @@
 import { addDays, limits, type IsoDate } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/clock';
 import { useApiMutation } from '../api/mutations';
 import type { Party } from '../api/plans';
 import { formatDay } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Calendar } from '../ui/calendar';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ApiError, hasCode } from '../api/api-error';
+import { useTranslation } from '../i18n/i18n';
 import { Notice } from '../ui/notice';
 import { showToast } from '../ui/toast';
 

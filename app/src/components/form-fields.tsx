@@ -7,8 +7,8 @@ import {
   type DeepValue,
 } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ApiError } from '../api/api-error';
+import { useTranslation } from '../i18n/i18n';
 import { useStore } from '../platform/store';
 import { TextField, type TextFieldProps } from '../ui/text-field';
 import type { SchemaForm } from './use-schema-form';

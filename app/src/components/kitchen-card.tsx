@@ -1,7 +1,7 @@
 import type { Diet } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n/i18n';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
 import { Row, Stack } from '../ui/layout';

@@ -1,7 +1,6 @@
 import { languageName } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { currentLanguage } from '../i18n/i18n';
+import { currentLanguage, useTranslation } from '../i18n/i18n';
 import { IconButton } from '../ui/button';
 import { useGo } from './routes';
 

@@ -10,9 +10,9 @@ import {
   type OfferedPlan,
 } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/clock';
 import { formatPhone, formatRupees, formatTime } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
 import { Fact } from '../ui/fact';

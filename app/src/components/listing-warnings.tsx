@@ -1,6 +1,6 @@
 import type { ListingWarnings } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/i18n';
 import { Notice } from '../ui/notice';
 
 /** What the owner and the reviewer should both look at twice. */

@@ -1,9 +1,9 @@
 import { dateAt, timeAt } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '../api/clock';
 import type { Party, PlanMeal } from '../api/plans';
 import { formatDay, formatSlot, formatTime } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Badge } from '../ui/badge';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';

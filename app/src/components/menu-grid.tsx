@@ -1,8 +1,8 @@
 import { dayOf, days, dishFor, menuColumns, type Day, type Meal, type Offer } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useToday } from '../api/clock';
+import { useTranslation } from '../i18n/i18n';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Row, Stack } from '../ui/layout';

@@ -1,7 +1,7 @@
 import { localPhone, phoneField } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
+import { useTranslation } from '../i18n/i18n';
 import { Screen } from '../ui/screen';
 import { signInErrorText } from './errors';
 import { PhoneField } from './form-fields';

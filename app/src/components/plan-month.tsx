@@ -9,11 +9,11 @@ import {
   type MealState,
 } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../api/clock';
 import { useTally, type Party, type PlanRequest, type Tally } from '../api/plans';
 import { formatDate, formatRange } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { IconButton } from '../ui/button';
 import { Calendar, firstOfMonth } from '../ui/calendar';
 import { Card } from '../ui/card';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatRupees } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Text } from '../ui/text';
 import type { Preset } from '../ui/theme';
 

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PagedQuery } from '../api/queries';
+import { useTranslation } from '../i18n/i18n';
 import { Button } from '../ui/button';
 import { ListScreen } from '../ui/list-screen';
 import { NoAnswer, StaleBanner, usableData, type QueryLike } from './query-state';

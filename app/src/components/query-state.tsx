@@ -1,10 +1,10 @@
 import { dateAt, timeAt } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { hasCode, isTemporary, type ApiError } from '../api/api-error';
 import { toServerTime, useToday } from '../api/clock';
 import { useOnline } from '../api/query-client';
 import { formatDate } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { EmptyState } from '../ui/empty-state';
 import { Notice } from '../ui/notice';
 import { Skeleton } from '../ui/skeleton';

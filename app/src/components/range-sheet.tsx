@@ -1,10 +1,10 @@
 import { addDays, inMealOrder, limits, type IsoDate, type Meal } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/clock';
 import type { ApiMutation } from '../api/mutations';
 import { useOnline } from '../api/query-client';
 import { formatRange } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Calendar, extendRange, type DateRange } from '../ui/calendar';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/clock';
 import type { PlanRequest } from '../api/plans';
 import { formatDay, formatMeals } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Fact } from '../ui/fact';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/text';

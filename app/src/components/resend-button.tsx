@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/i18n';
 import { Button } from '../ui/button';
 import { showToast } from '../ui/toast';
 import { signInErrorText } from './errors';

@@ -1,10 +1,10 @@
 import type { Slot } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/clock';
 import { useApiMutation, type ApiMutation } from '../api/mutations';
 import type { Party, PlanRequest } from '../api/plans';
 import { formatSlot } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import type { ButtonProps } from '../ui/button';
 import { showToast } from '../ui/toast';
 import { toastError } from './errors';

@@ -1,8 +1,8 @@
 import { shownStatus, type ListingStatus, type ShownStatus } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../api/clock';
 import { formatDate } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { Badge } from '../ui/badge';
 import type { IconName } from '../ui/icon';
 import type { Tone } from '../ui/theme';

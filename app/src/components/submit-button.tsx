@@ -1,7 +1,7 @@
 import { useSelector } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOnline } from '../api/query-client';
+import { useTranslation } from '../i18n/i18n';
 import { useStore } from '../platform/store';
 import { Button, type ButtonProps } from '../ui/button';
 import { Stack } from '../ui/layout';

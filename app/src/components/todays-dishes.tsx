@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/i18n';
 import { Divider } from '../ui/layout';
 import { Text } from '../ui/text';
 import { useTheme } from '../ui/theme';

@@ -1,9 +1,8 @@
 import { languages, loadLocale, type Language, type Locale } from '@tiffin/core/locales/languages';
-import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import i18next, { type TFunction } from 'i18next';
 import * as v from 'valibot';
 import { declareLanguage, deviceLanguages } from '../platform/locale';
-import { createSavedStore } from '../platform/store';
+import { createSavedStore, createStore, useStore } from '../platform/store';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -26,17 +25,23 @@ const deviceLanguage = (): Language =>
 export const currentLanguage = (): Language =>
   languages.find((code) => code === i18next.language) ?? 'en';
 
+const translation = createStore({ t: i18next.t });
+
+/**
+ * Draws the component again when the language changes. Not react-i18next's, which copies the
+ * whole instance for each component that mounts.
+ */
+export const useTranslation = (): { t: TFunction } => useStore(translation);
+
 async function show(language: Language) {
   i18next.addResourceBundle(language, 'translation', await loadLocale(language));
-  await i18next.changeLanguage(language);
+  translation.set({ t: await i18next.changeLanguage(language) });
   declareLanguage(language);
 }
 
 export async function startI18n(): Promise<void> {
   // React escapes what it draws, and every catalogue has every key.
-  await i18next
-    .use(initReactI18next)
-    .init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
+  await i18next.init({ resources: {}, fallbackLng: false, interpolation: { escapeValue: false } });
   await chosenLanguage.loaded;
   await show(chosenLanguage.get() ?? deviceLanguage()).catch(() => show('en'));
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDiner, useOwner } from '../api/sessions';
 import { useGo, type Route } from '../components/routes';
+import { useTranslation } from '../i18n/i18n';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 

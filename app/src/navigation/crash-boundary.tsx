@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { dropRestoredQueries } from '../api/stored-queries';
+import { useTranslation } from '../i18n/i18n';
 import { restartApp } from '../platform/restart';
 import { EmptyState } from '../ui/empty-state';
 import { content } from '../ui/screen';

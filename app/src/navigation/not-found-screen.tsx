@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useGo } from '../components/routes';
+import { useTranslation } from '../i18n/i18n';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 

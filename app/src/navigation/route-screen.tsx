@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOnline } from '../api/query-client';
 import type { Route } from '../components/routes';
+import { useTranslation } from '../i18n/i18n';
 import { restartApp } from '../platform/restart';
 import { loadSharedCode } from '../platform/shared-code';
 import { EmptyState } from '../ui/empty-state';

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TabRoute, Tabs } from '../components/routes';
+import { useTranslation } from '../i18n/i18n';
 import { CountBadge } from '../ui/badge';
 import { Icon, type IconName } from '../ui/icon';
 import { column, Row } from '../ui/layout';

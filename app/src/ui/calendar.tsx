@@ -1,8 +1,8 @@
 import { addDays, addMonths, datesFrom, days, mondayOf, type IsoDate } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatFullDate, formatMonth } from '../i18n/format';
+import { useTranslation } from '../i18n/i18n';
 import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { Tappable } from './tappable';

@@ -7,9 +7,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n/i18n';
 import { needsRefreshButton, RefreshControl } from '../platform/refresh-control';
 import { IconButton } from './button';
 import { column, Row, Stack } from './layout';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n/i18n';
 import { IconButton } from './button';
 import { TextField } from './text-field';
 import { useTheme } from './theme';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
+import { useTranslation } from '../i18n/i18n';
 import { Card } from './card';
 import { Row, Stack } from './layout';
 import { useTheme } from './theme';

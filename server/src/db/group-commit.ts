@@ -16,6 +16,15 @@ const [mark, undo, release] = ['savepoint', 'rollback to', 'release'].map((verb)
   CompiledQuery.raw(`${verb} work`),
 ) as [CompiledQuery, CompiledQuery, CompiledQuery];
 
+/** Settles after the first turn of the event loop that brings no more writes. */
+async function untilQuiet(works: Work[]): Promise<void> {
+  let seen;
+  do {
+    seen = works.length;
+    await endOfTurn();
+  } while (works.length > seen);
+}
+
 async function runAll(trx: Trx, works: Work[]): Promise<Outcomes> {
   const outcomes: Outcomes = [];
   for (const work of works) {
@@ -34,14 +43,14 @@ async function runAll(trx: Trx, works: Work[]): Promise<Outcomes> {
 }
 
 /**
- * For SQLite, where a commit waits for the disk and there is one writer: the writes of one turn of
- * the event loop share a commit, each under its own savepoint. None is answered before that commit.
+ * For SQLite, where a commit waits for the disk and there is one writer: writes that arrive
+ * together share a commit, each under its own savepoint. None is answered before that commit.
  */
 export async function commitInGroup<T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<T> {
   const state = gathering(db);
   if (!state.group || state.group.works.length === largestGroup) {
     const works: Work[] = [];
-    const outcomes = endOfTurn().then(() => {
+    const outcomes = untilQuiet(works).then(() => {
       if (state.group?.works === works) state.group = undefined;
       return db.transaction().execute((trx) => runAll(trx, works));
     });

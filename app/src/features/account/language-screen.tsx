@@ -1,7 +1,6 @@
 import { languageName, languages, type Language } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { chooseLanguage, chosenLanguage } from '../../i18n/i18n';
+import { chooseLanguage, chosenLanguage, useTranslation } from '../../i18n/i18n';
 import { useStore } from '../../platform/store';
 import { Card } from '../../ui/card';
 import { Screen } from '../../ui/screen';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useService } from '../../api/service';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { IconTile, type IconName } from '../../ui/icon';
 import { Row } from '../../ui/layout';

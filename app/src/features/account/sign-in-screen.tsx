@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
 import { dinerSession, useDiner } from '../../api/sessions';
 import { CodeStep } from '../../components/code-step';
 import { PhoneStep } from '../../components/phone-step';
 import { useGo, useParams } from '../../components/routes';
-import { currentLanguage } from '../../i18n/i18n';
+import { currentLanguage, useTranslation } from '../../i18n/i18n';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { diets } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { Area } from '../../api/kitchens';
 import { toggled } from '../../components/choice-chips';
 import { DietShape } from '../../components/diet-mark';
+import { useTranslation } from '../../i18n/i18n';
 import { Chip } from '../../ui/chip';
 import { Row, Stack } from '../../ui/layout';
 import { Segmented } from '../../ui/segmented';

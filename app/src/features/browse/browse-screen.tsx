@@ -1,6 +1,5 @@
 import { meals } from '@tiffin/core';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/clock';
 import {
   areaNames,
@@ -15,6 +14,7 @@ import { LanguageButton } from '../../components/language-button';
 import { PrivacyLink } from '../../components/privacy-link';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
+import { useTranslation } from '../../i18n/i18n';
 import { useStore } from '../../platform/store';
 import { Chip } from '../../ui/chip';
 import { EmptyState } from '../../ui/empty-state';

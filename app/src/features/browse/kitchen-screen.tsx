@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { areaNames, useAreas, useKitchen, type Kitchen } from '../../api/kitchens';
 import { useDiner } from '../../api/sessions';
 import { CallButton } from '../../components/call-button';
@@ -8,6 +7,7 @@ import { ListingView } from '../../components/listing-view';
 import { QueryState, usableData } from '../../components/query-state';
 import { useGo, useParams } from '../../components/routes';
 import { shareKitchen } from '../../components/sharing';
+import { useTranslation } from '../../i18n/i18n';
 import { Button, IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';

@@ -1,12 +1,12 @@
 import { noteField, limits, reportReasons, type ReportReason } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
 import { useApiMutation } from '../../api/mutations';
 import { FormField, FormText } from '../../components/form-fields';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
+import { useTranslation } from '../../i18n/i18n';
 import { Field } from '../../ui/field';
 import { Sheet } from '../../ui/sheet';
 import { showToast } from '../../ui/toast';

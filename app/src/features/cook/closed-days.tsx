@@ -1,7 +1,6 @@
 import { meals as allMeals, type Meal } from '@tiffin/core';
 import { slotRuns, type SlotRun } from '@tiffin/core/slot-runs';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useKitchenId } from '../../api/managed-kitchen';
 import { useApiMutation } from '../../api/mutations';
 import { useApiQuery } from '../../api/queries';
@@ -9,6 +8,7 @@ import { Confirm } from '../../components/confirm';
 import { ErrorNotice } from '../../components/errors';
 import { RangeSheet, type RangeChange } from '../../components/range-sheet';
 import { formatMeals, formatRange } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row, Section, Stack } from '../../ui/layout';

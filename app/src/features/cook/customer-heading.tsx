@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PlanRequest } from '../../api/plans';
 import { CallButton } from '../../components/call-button';
 import { formatPhone } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { customerName } from './customer-name';

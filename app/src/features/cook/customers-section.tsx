@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { matchKey } from '@tiffin/core';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useKitchenRequests } from '../../api/cook-requests';
 import type { PlanRequest } from '../../api/plans';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
 import { StatusChip } from '../../components/status-chip';
 import { formatMeals } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

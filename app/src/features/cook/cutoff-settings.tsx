@@ -1,11 +1,11 @@
 import type { Cutoffs, Meal } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../api/cook-settings';
 import { ErrorNotice } from '../../components/errors';
 import { mealIcons } from '../../components/meal-icons';
 import { WriteButton } from '../../components/write-button';
 import { formatTime } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row, Section } from '../../ui/layout';

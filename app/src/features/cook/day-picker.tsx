@@ -1,8 +1,8 @@
 import { addDays, limits, type IsoDate } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/clock';
 import { formatDay } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Calendar } from '../../ui/calendar';
 import { Segmented } from '../../ui/segmented';
 import { Sheet } from '../../ui/sheet';

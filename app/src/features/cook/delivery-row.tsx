@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Delivery, SheetMeal } from '../../api/cook-sheet';
 import { CallButton } from '../../components/call-button';
 import { useGo } from '../../components/routes';
 import { WriteButton } from '../../components/write-button';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';

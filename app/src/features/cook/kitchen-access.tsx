@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { closeKitchen } from '../../api/account';
 import { useKitchenId } from '../../api/managed-kitchen';
 import { useApiMutation } from '../../api/mutations';
 import { ownerSession, useOwner } from '../../api/sessions';
 import { Confirm } from '../../components/confirm';
 import { useGo } from '../../components/routes';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Section } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';

@@ -1,6 +1,5 @@
 import { mealsServed } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../api/cook-settings';
 import { useManagedKitchen, type ManagedKitchen } from '../../api/managed-kitchen';
 import { useApiMutation } from '../../api/mutations';
@@ -9,6 +8,7 @@ import { toastError } from '../../components/errors';
 import { QueryState } from '../../components/query-state';
 import { useGo } from '../../components/routes';
 import { ListingStatusChip } from '../../components/status-chip';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Divider, Section, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';

@@ -1,8 +1,8 @@
 import type { Meal } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SheetMeal } from '../../api/cook-sheet';
 import { mealIcons } from '../../components/meal-icons';
+import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';

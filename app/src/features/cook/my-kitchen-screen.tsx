@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWaitingCount } from '../../api/cook-requests';
 import { useNearSheets } from '../../api/cook-sheet';
 import { refreshScope } from '../../api/query-client';
 import { LanguageButton } from '../../components/language-button';
 import { useGo, useParams } from '../../components/routes';
+import { useTranslation } from '../../i18n/i18n';
 import { SectionTabs } from '../../ui/section-tabs';
 import { CustomersSection } from './customers-section';
 import { KitchenSection } from './kitchen-section';

@@ -1,6 +1,5 @@
 import { localPhone } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { clearDrafts, readDraft, saveDraft } from '../../api/drafts';
 import { areaNames } from '../../api/kitchens';
@@ -12,6 +11,7 @@ import { ErrorNotice } from '../../components/errors';
 import { useGo } from '../../components/routes';
 import { WriteButton } from '../../components/write-button';
 import { formatList, formatMeals } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

@@ -8,7 +8,6 @@ import {
   regularFields,
 } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useToday } from '../../api/clock';
 import type { Area } from '../../api/kitchens';
@@ -20,6 +19,7 @@ import { FormField, FormText, PhoneField } from '../../components/form-fields';
 import { QueryState } from '../../components/query-state';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
+import { useTranslation } from '../../i18n/i18n';
 import { Field } from '../../ui/field';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';

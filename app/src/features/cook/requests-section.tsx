@@ -1,6 +1,5 @@
 import { laterOf } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useKitchenRequests, useWaitingRequests } from '../../api/cook-requests';
 import type { PlanRequest } from '../../api/plans';
 import { ErrorNotice } from '../../components/errors';
@@ -9,6 +8,7 @@ import { QueryState } from '../../components/query-state';
 import { useGo } from '../../components/routes';
 import { StatusChip } from '../../components/status-chip';
 import { formatMeals, formatRange } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Row, Section, Stack } from '../../ui/layout';

@@ -1,11 +1,11 @@
 import { changesSince, type MealChange, type SheetLook } from '@tiffin/core/sheet-changes';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { DaySheet, Delivery } from '../../api/cook-sheet';
 import { readDraft, saveDraft } from '../../api/drafts';
 import { formatDate, formatList, formatMeals } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Notice } from '../../ui/notice';
 import { customerName } from './customer-name';
 

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { orThrow, send } from '../../api/client';
 import type { DaySheet } from '../../api/cook-sheet';
 import { useKitchenId } from '../../api/managed-kitchen';
 import { toastError } from '../../components/errors';
 import { shareOrCopy } from '../../components/sharing';
-import { currentLanguage } from '../../i18n/i18n';
+import { currentLanguage, useTranslation } from '../../i18n/i18n';
 import { printHtml } from '../../platform/print';
 import { saveFile } from '../../platform/save-file';
 import { Icon, type IconName } from '../../ui/icon';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ManagedKitchen } from '../../api/managed-kitchen';
 import { useGo } from '../../components/routes';
+import { useTranslation } from '../../i18n/i18n';
 import { Notice } from '../../ui/notice';
 
 /** Says what keeps the listing, or its latest edit, from diners. It draws nothing when all is well. */

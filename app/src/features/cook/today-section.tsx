@@ -1,7 +1,6 @@
 import { timeAt, type IsoDate, type Meal, type Slot } from '@tiffin/core';
 import { lookAt, withDue } from '@tiffin/core/sheet-changes';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '../../api/clock';
 import { useWaitingRequests } from '../../api/cook-requests';
 import { sheetsKey, useSheet, type Delivery, type SheetMeal } from '../../api/cook-sheet';
@@ -12,6 +11,7 @@ import { QueryList } from '../../components/query-list';
 import { usableData } from '../../components/query-state';
 import { useGo } from '../../components/routes';
 import { formatFullDate } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/layout';

@@ -1,6 +1,5 @@
 import { limits, noteField } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
 import { useRequest, type PlanRequest } from '../../api/plans';
 import { toastError } from '../../components/errors';
@@ -8,6 +7,7 @@ import { RequestFacts } from '../../components/request-facts';
 import { TextSheet } from '../../components/text-sheet';
 import { WriteButton } from '../../components/write-button';
 import { formatMeals } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';

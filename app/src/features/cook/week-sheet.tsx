@@ -1,10 +1,10 @@
 import { meals } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../../api/clock';
 import type { DaySheet } from '../../api/cook-sheet';
 import { formatRelativeDay } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';

@@ -1,12 +1,12 @@
 import { areaNameField, limits } from '@tiffin/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAreas } from '../../api/kitchens';
 import { useApiMutation } from '../../api/mutations';
 import { toggled } from '../../components/choice-chips';
 import { errorText } from '../../components/errors';
 import { useFormField } from '../../components/form-fields';
 import { TextSheet } from '../../components/text-sheet';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Chip, ChipGroup } from '../../ui/chip';
 import { Field } from '../../ui/field';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { copyWithToast } from '../../components/sharing';
+import { useTranslation } from '../../i18n/i18n';
 import { announce } from '../../platform/accessibility';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';

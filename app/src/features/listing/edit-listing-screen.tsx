@@ -1,6 +1,5 @@
 import { listingSchema, type Listing } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { clearDrafts } from '../../api/drafts';
 import { useManagedKitchen, type ManagedKitchen } from '../../api/managed-kitchen';
 import { useApiMutation } from '../../api/mutations';
@@ -9,6 +8,7 @@ import { NoAnswer } from '../../components/query-state';
 import { useGo } from '../../components/routes';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';

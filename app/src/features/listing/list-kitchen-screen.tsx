@@ -1,11 +1,10 @@
 import { listingSchema, type Listing } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
 import { useGo } from '../../components/routes';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
-import { currentLanguage } from '../../i18n/i18n';
+import { currentLanguage, useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Drawing } from '../../ui/drawing';
 import { Row } from '../../ui/layout';

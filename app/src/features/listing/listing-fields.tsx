@@ -9,13 +9,13 @@ import {
   tidyMenu,
 } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { areaNames, useAreas } from '../../api/kitchens';
 import { DietShape } from '../../components/diet-mark';
 import { FormField, FormText, PhoneField } from '../../components/form-fields';
 import { ListingView } from '../../components/listing-view';
 import { WarningNotices } from '../../components/listing-warnings';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Field } from '../../ui/field';
 import { Section } from '../../ui/layout';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { openKitchen } from '../../api/account';
 import { useApiMutation } from '../../api/mutations';
 import { CodeStep } from '../../components/code-step';
@@ -7,6 +6,7 @@ import { ErrorNotice } from '../../components/errors';
 import { PhoneStep } from '../../components/phone-step';
 import { useGo } from '../../components/routes';
 import { WriteButton } from '../../components/write-button';
+import { useTranslation } from '../../i18n/i18n';
 import { EmptyState } from '../../ui/empty-state';
 import { Section, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';

@@ -1,6 +1,5 @@
 import { manageCodeField, phoneField } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { openKitchen } from '../../api/account';
 import { useApiMutation } from '../../api/mutations';
@@ -8,6 +7,7 @@ import { FormField, ManageCodeField, PhoneField } from '../../components/form-fi
 import { useGo } from '../../components/routes';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';

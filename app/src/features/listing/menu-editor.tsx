@@ -1,10 +1,10 @@
 import { useSelector } from '@tanstack/react-form';
 import { cleanText, days, dishFor, limits, meals, type Day, type Menu } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormText } from '../../components/form-fields';
 import { mealIcons } from '../../components/meal-icons';
+import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';

@@ -1,7 +1,7 @@
 import { limits, textLength, tidyMenu, type Menu } from '@tiffin/core';
 import { parseMenuText } from '@tiffin/core/paste/menu';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';

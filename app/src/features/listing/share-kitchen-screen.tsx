@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useManagedKitchen, type ManagedKitchen } from '../../api/managed-kitchen';
 import { toastError } from '../../components/errors';
 import { QueryState } from '../../components/query-state';
 import { copyWithToast, kitchenLink, shareKitchen } from '../../components/sharing';
+import { useTranslation } from '../../i18n/i18n';
 import { printHtml } from '../../platform/print';
 import { Path, Svg } from '../../platform/svg';
 import { Button } from '../../ui/button';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useKitchenId, useManagedKitchen } from '../../api/managed-kitchen';
 import { useApiMutation } from '../../api/mutations';
 import { CodeStep } from '../../components/code-step';
@@ -7,6 +6,7 @@ import { toastError } from '../../components/errors';
 import { QueryState } from '../../components/query-state';
 import { useGo } from '../../components/routes';
 import { formatPhone } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { signOut } from '../../api/account';
 import { useApiMutation } from '../../api/mutations';
 import { dinerSession } from '../../api/sessions';
 import { Confirm } from '../../components/confirm';
 import { useGo } from '../../components/routes';
 import { formatPhone } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { IconButton } from '../../ui/button';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';

@@ -1,9 +1,9 @@
 import { limits, noteField } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
 import type { PlanRequest } from '../../api/plans';
 import { TextSheet } from '../../components/text-sheet';
+import { useTranslation } from '../../i18n/i18n';
 import { showToast } from '../../ui/toast';
 
 export function AddressSheet({

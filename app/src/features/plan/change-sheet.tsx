@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import type { Kitchen } from '../../api/kitchens';
 import { useApiMutation } from '../../api/mutations';
@@ -10,6 +9,7 @@ import { QueryState } from '../../components/query-state';
 import { useGo } from '../../components/routes';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
+import { useTranslation } from '../../i18n/i18n';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';

@@ -1,12 +1,12 @@
 import { isRunning } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/clock';
 import { usePagedQuery } from '../../api/queries';
 import { refreshScope } from '../../api/query-client';
 import { useDiner } from '../../api/sessions';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';

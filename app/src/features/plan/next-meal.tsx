@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '../../api/clock';
 import type { PlanRequest } from '../../api/plans';
 import { useApiQuery } from '../../api/queries';
@@ -7,6 +6,7 @@ import { mealIcons } from '../../components/meal-icons';
 import { Cutoff, MealLine } from '../../components/meal-line';
 import { SkipButton } from '../../components/skips';
 import { formatRelativeDay, formatSlot } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Divider, Row, Stack } from '../../ui/layout';

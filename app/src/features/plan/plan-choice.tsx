@@ -9,11 +9,11 @@ import {
   type PlanSize,
 } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { MealChips } from '../../components/choice-chips';
 import type { BoundField } from '../../components/form-fields';
 import { Price } from '../../components/price';
+import { useTranslation } from '../../i18n/i18n';
 import { Field } from '../../ui/field';
 import { Stack } from '../../ui/layout';
 import { Radio } from '../../ui/toggles';

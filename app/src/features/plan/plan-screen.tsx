@@ -1,6 +1,5 @@
 import { isRunning } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/clock';
 import { useRequest, type PlanRequest } from '../../api/plans';
 import { refreshScope } from '../../api/query-client';
@@ -11,6 +10,7 @@ import { RequestFacts } from '../../components/request-facts';
 import { useParams } from '../../components/routes';
 import { AwaySheet } from '../../components/skips';
 import { StatusChip } from '../../components/status-chip';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';

@@ -1,6 +1,5 @@
 import { dayMs, isRunning, statusOn } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow, useToday } from '../../api/clock';
 import { useApiMutation } from '../../api/mutations';
 import type { PlanRequest } from '../../api/plans';
@@ -10,6 +9,7 @@ import { toastConflict } from '../../components/errors';
 import { RequestFacts } from '../../components/request-facts';
 import { useGo } from '../../components/routes';
 import { StatusChip } from '../../components/status-chip';
+import { useTranslation } from '../../i18n/i18n';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';

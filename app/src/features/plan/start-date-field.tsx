@@ -1,9 +1,9 @@
 import { isAllowedStart, type IsoDate } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../api/clock';
 import type { BoundField } from '../../components/form-fields';
 import { formatRelativeDay } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Calendar } from '../../ui/calendar';
 import { Card } from '../../ui/card';
 import { Field } from '../../ui/field';

@@ -12,7 +12,6 @@ import {
   type IsoDate,
 } from '@tiffin/core';
 import { useMemo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useToday } from '../../api/clock';
 import { useAreas, useKitchen, type Area, type Kitchen } from '../../api/kitchens';
@@ -24,6 +23,7 @@ import { NoAnswer, usableData } from '../../components/query-state';
 import { useGo, useParams } from '../../components/routes';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
+import { useTranslation } from '../../i18n/i18n';
 import { askToNotify } from '../../platform/notifications';
 import { Card } from '../../ui/card';
 import { Fact } from '../../ui/fact';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { readDraft, saveDraft } from '../../api/drafts';
 import type { PlanRequest } from '../../api/plans';
 import { queryClient } from '../../api/query-client';
+import { useTranslation } from '../../i18n/i18n';
 import { announce } from '../../platform/accessibility';
 import { notify } from '../../platform/notifications';
 

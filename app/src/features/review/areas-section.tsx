@@ -1,6 +1,5 @@
 import { areaNameField, limits } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Answer } from '../../api/answers';
 import { useApiMutation } from '../../api/mutations';
 import { Confirm } from '../../components/confirm';
@@ -8,6 +7,7 @@ import { toastError } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
 import { TextSheet } from '../../components/text-sheet';
 import { WriteButton } from '../../components/write-button';
+import { useTranslation } from '../../i18n/i18n';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDate } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';

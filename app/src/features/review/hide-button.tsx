@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
+import { useTranslation } from '../../i18n/i18n';
 import { Button } from '../../ui/button';
 import { showToast } from '../../ui/toast';
 import { OwnerNoteSheet } from './owner-note-sheet';

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../api/queries';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
 import { formatPhone } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import type { FrameProps } from '../../ui/screen-frame';

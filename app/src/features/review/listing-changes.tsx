@@ -7,9 +7,9 @@ import {
 } from '@tiffin/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { areaNames, type Area } from '../../api/kitchens';
 import { formatPhone, formatRupees } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';

@@ -1,10 +1,10 @@
 import type { ReviewAction } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Answer } from '../../api/answers';
 import { usePagedQuery } from '../../api/queries';
 import { QueryList } from '../../components/query-list';
 import { formatInstant, formatPhone } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon, type IconName } from '../../ui/icon';
 import { Divider, Row, Stack } from '../../ui/layout';

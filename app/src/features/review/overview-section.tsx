@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/queries';
 import { CallButton } from '../../components/call-button';
 import { QueryState } from '../../components/query-state';
 import { formatInstant } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';

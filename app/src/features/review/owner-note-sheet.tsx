@@ -1,7 +1,7 @@
 import { limits, requiredNoteField } from '@tiffin/core';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextSheet } from '../../components/text-sheet';
+import { useTranslation } from '../../i18n/i18n';
 
 type Props = Omit<ComponentProps<typeof TextSheet>, 'label' | 'rule' | 'limit'>;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryList } from '../../components/query-list';
 import { formatInstant } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Row, Stack } from '../../ui/layout';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
 import { toastError } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
 import { WriteButton } from '../../components/write-button';
 import { formatInstant } from '../../i18n/format';
+import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';

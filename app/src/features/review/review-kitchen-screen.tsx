@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/mutations';
 import { useApiQuery } from '../../api/queries';
 import { toastError } from '../../components/errors';
 import { QueryState, usableData } from '../../components/query-state';
 import { useParams } from '../../components/routes';
 import { WriteButton } from '../../components/write-button';
+import { useTranslation } from '../../i18n/i18n';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useGo, useParams } from '../../components/routes';
+import { useTranslation } from '../../i18n/i18n';
 import { SectionTabs } from '../../ui/section-tabs';
 import { AreasSection } from './areas-section';
 import { KitchensSection } from './kitchens-section';

@@ -1,6 +1,5 @@
 import { listingWarnings } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { areaNames } from '../../api/kitchens';
 import { useApiMutation } from '../../api/mutations';
 import { CallButton } from '../../components/call-button';
@@ -8,6 +7,7 @@ import { toastConflict, toastError } from '../../components/errors';
 import { ListingView } from '../../components/listing-view';
 import { WarningNotices } from '../../components/listing-warnings';
 import { WriteButton } from '../../components/write-button';
+import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Divider, Row } from '../../ui/layout';

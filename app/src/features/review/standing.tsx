@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListingStatusChip } from '../../components/status-chip';
+import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import type { Reviewed } from './review-api';

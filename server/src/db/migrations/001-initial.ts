@@ -183,7 +183,7 @@ create unique index "requests_one_open" on "requests" ("userId", "kitchenId")
   where "status" = 'accepted' or ("status" = 'pending' and "replacesId" is null);
 create unique index "requests_one_change" on "requests" ("replacesId")
   where "status" = 'pending' and "replacesId" is not null;
-create index "requests_user" on "requests" ("userId", "id") where "userId" is not null;
+create index "requests_user" on "requests" ("userId", "kitchenId");
 create index "requests_notes" on "requests" ("closedOn") where "closedOn" is not null and "addressNotes" != '';
 create index "requests_kitchen" on "requests" ("kitchenId", "id");
 create index "requests_open" on "requests" ("kitchenId", "closedOn");

@@ -1,7 +1,6 @@
 import type { Context } from '../../context';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { endOfTurn } from '../../end-of-turn';
 import type { Access, Callers, Diner, Owner } from '../../http/route';
 import { Refusal } from '../../refusal';
 import { ownApp, readToken } from './tokens';
@@ -59,8 +58,6 @@ export async function authenticate(
     throw new Refusal('unauthenticated');
   if (claims.type === 'phone') return { kind: 'phoneHolder', phone: claims.sub };
 
-  // Calls that go through each step together keep the processor's caches warm: a tenth faster.
-  await endOfTurn();
   const caller = await (claims.type === 'session' ? findDiner : findOwner)(
     ctx.db,
     claims.sid ?? '',

@@ -30,6 +30,6 @@ export function catalogueCache<T extends object>(
 
 // The extra kilobyte stands for the entry itself, so that small answers cannot pile up unseen.
 export const publicAnswer = catalogueCache<Stored>(
-  24 * 2 ** 20,
+  12 * 2 ** 20,
   ({ bytes }) => bytes.length + 1024,
 );

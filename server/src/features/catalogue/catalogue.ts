@@ -1,7 +1,9 @@
-import { dayOf, lowestPrice, matchesFilter, type KitchenFilter } from '@tiffin/core';
+import { dayOf, lowestPrice, matchesFilter, type Day, type KitchenFilter } from '@tiffin/core';
 import { today, type Context } from '../../context';
 import type { Db } from '../../db/database';
+import { readPage } from '../../db/paging';
 import { prepared } from '../../db/prepared';
+import type { Flag } from '../../db/tables';
 import { Stored } from '../../http/answers';
 import { notFound } from '../../refusal';
 import { activeAreas } from '../areas/areas';
@@ -41,27 +43,40 @@ export async function liveKitchen(
   };
 }
 
+function toCard(row: Parameters<typeof toListing>[0] & { id: string; full: Flag }, day: Day): Card {
+  const { name, diet, areaIds, menu, ...prices } = toListing(row);
+  const dishes = Object.fromEntries(
+    menu.filter((entry) => entry.day === day).map(({ meal, text }) => [meal, text]),
+  );
+  return {
+    id: row.id,
+    name,
+    diet,
+    areaIds,
+    lowestPrice: lowestPrice(prices),
+    full: row.full === 1,
+    dishes,
+  };
+}
+
 const rememberCards = catalogueCache<Card[]>(1, () => 1);
 
 export const listedCards = (ctx: Context): Promise<Card[]> =>
   rememberCards(ctx, 'all', async () => {
     const day = dayOf(today(ctx));
-    const rows = await liveKitchens(ctx.db).where(isListed).orderBy('kitchens.id').execute();
-    return rows.map((row) => {
-      const { name, diet, areaIds, menu, ...prices } = toListing(row);
-      const dishes = Object.fromEntries(
-        menu.filter((entry) => entry.day === day).map(({ meal, text }) => [meal, text]),
-      );
-      return {
-        id: row.id,
-        name,
-        diet,
-        areaIds,
-        lowestPrice: lowestPrice(prices),
-        full: row.full === 1,
-        dishes,
-      };
-    });
+    const listed = liveKitchens(ctx.db).where(isListed);
+    const cards: Card[] = [];
+    // A page at a time, so that a large city's menus are never all in memory.
+    for (let after: string | null | undefined; after !== null;) {
+      const { rows, next } = await readPage(listed, {
+        by: 'kitchens.id',
+        after,
+        oldestFirst: true,
+      });
+      cards.push(...rows.map((row) => toCard(row, day)));
+      after = next;
+    }
+    return cards;
   });
 
 const publicJson = (ctx: Context, key: string, build: () => Promise<unknown>): Promise<Stored> =>
