@@ -162,3 +162,13 @@ test('a long list loads to its end, and none of it stays on the device', async (
     'Waiting Mess',
   );
 });
+
+test('a queue longer than a page does not pass off that page as its count', async ({
+  page,
+  city,
+}) => {
+  for (let count = 0; count < 26; count += 1) await city.ok('POST /kitchens', city.listing());
+  await signedInAs(page, city.reviewer);
+  await page.goto('/reviewer');
+  await expect(page.getByRole('tab', { name: 'Queue' })).toContainText('25+');
+});

@@ -79,8 +79,6 @@ await step('server', 'dist/tiffin.js', ['server/src'], async () => {
   });
 });
 
-if (!process.argv.includes('--server')) {
-  await step('web app', 'dist/web/index.html', ['app'], () =>
-    run('--import', 'tsx', 'app/scripts/export-web.ts', 'dist/web'),
-  );
-}
+await step('web app', 'dist/web/index.html', ['app'], () =>
+  run('--import', 'tsx', 'app/scripts/export-web.ts', 'dist/web'),
+);

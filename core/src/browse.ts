@@ -19,3 +19,9 @@ export function searchFor(query: string): (key: string) => boolean {
   const words = matchKey(query).split(' ');
   return (key) => words.every((word) => key.includes(word));
 }
+
+/** The names of those of `areas` that have one of these ids. */
+export const areaNames = (
+  areas: readonly { id: string; name: string }[] | undefined,
+  ids: readonly string[],
+): string[] => (areas ?? []).filter((area) => ids.includes(area.id)).map((area) => area.name);

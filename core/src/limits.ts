@@ -8,6 +8,8 @@ export const limits = {
   note: 300,
   menuDays: 5,
   areasPerKitchen: 50,
+  /** A second request for an SMS code within this time sends nothing. */
+  resendMs: 60_000,
   startDaysAhead: 60,
   /** How far ahead a skip, a closure or a last day may lie. */
   planningDaysAhead: 366,

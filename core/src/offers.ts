@@ -36,3 +36,7 @@ export function approximateMealPrice(plan: OfferedPlan, menu: Menu): number {
   const mealsInWeek = menu.filter((entry) => planMeals.includes(entry.meal)).length;
   return Math.round(plan.monthlyPrice / ((mealsInWeek * 30) / 7));
 }
+
+/** ₹1,20,000. Not Intl.NumberFormat, whose first use holds up the first cards on a slow phone. */
+export const formatRupees = (amount: number): string =>
+  `₹${String(amount).replace(/\d(?=(\d\d)*\d{3}$)/g, '$&,')}`;

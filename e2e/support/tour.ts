@@ -98,7 +98,9 @@ export async function tour(
   }
 
   await page.route('**/kitchens', () => undefined);
-  await page.goto('/');
+  // By way of another tab, since at its own address Browse has a still and never looks empty.
+  await page.goto('/my-plan');
+  await page.getByRole('tab').first().click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await look('browse-loading');
   await page.route('**/kitchens', (route) => route.abort());

@@ -11,6 +11,7 @@ export const watchFor = (page: Page, selector: string) =>
     observer.observe(document, { childList: true, subtree: true });
   }, selector);
 
+/** The running app's own cards, not the still's. */
 export const watchForCards = (page: Page) => watchFor(page, '[data-testid=kitchen-card]');
 
 /** When that was, and everything that the page had begun to fetch by then, headers included. */
@@ -27,6 +28,7 @@ export async function bytesBeforeCards(page: Page) {
       );
     return {
       ms,
+      paintMs: performance.getEntriesByName('first-contentful-paint')[0]?.startTime ?? NaN,
       codeMs: Math.max(
         ...loads.filter(({ name }) => name.endsWith('.js')).map(({ responseEnd }) => responseEnd),
       ),

@@ -38,7 +38,9 @@ const wholeNumber = (fallback: number, min: number, max: number) => {
   );
 };
 
-const listOf = (item: v.GenericSchema<string>) =>
+export const listOf = (
+  item: v.GenericSchema<string>,
+): v.GenericSchema<string | undefined, string[]> =>
   v.optional(
     v.pipe(
       v.string(),
@@ -48,7 +50,7 @@ const listOf = (item: v.GenericSchema<string>) =>
     '',
   );
 
-const matching = (pattern: RegExp, expected: string) =>
+export const matching = (pattern: RegExp, expected: string): v.GenericSchema<string> =>
   v.pipe(v.string(), v.regex(pattern, expected));
 
 export const webAddress = v.pipe(

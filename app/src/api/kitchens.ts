@@ -24,7 +24,3 @@ export const useKitchen = (id: string): ApiQuery<Kitchen> =>
     stored: true,
     call: (api) => api.GET('/kitchens/{id}', { params: { path: { id } } }),
   });
-
-/** The names of those of `areas` that have one of these ids. */
-export const areaNames = (areas: readonly Area[] | undefined, ids: readonly string[]): string[] =>
-  (areas ?? []).filter((area) => ids.includes(area.id)).map((area) => area.name);

@@ -1,4 +1,5 @@
-import type { Diet } from '@tiffin/core';
+import { diets, type Diet } from '@tiffin/core';
+import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../i18n/i18n';
@@ -13,7 +14,7 @@ const marks = {
 } as const;
 
 /** India's official shape alone. Show it only beside the word. */
-export function DietShape({ diet }: { diet: Diet }): ReactNode {
+function DietShape({ diet }: { diet: Diet }): ReactNode {
   const { colors, fontScale } = useTheme();
   const color = colors[marks[diet].color];
   const side = 16 * Math.min(fontScale, 1.5);
@@ -34,7 +35,7 @@ export function DietShape({ diet }: { diet: Diet }): ReactNode {
 }
 
 export function DietMark({ diet }: { diet: Diet }): ReactNode {
-  const { t } = useTranslation();
+  useTranslation();
   return (
     <Row gap={6}>
       <DietShape diet={diet} />
@@ -44,3 +45,11 @@ export function DietMark({ diet }: { diet: Diet }): ReactNode {
     </Row>
   );
 }
+
+/** For a Segmented. */
+export const dietOptions = (): { value: Diet; label: string; mark: ReactNode }[] =>
+  diets.map((diet) => ({
+    value: diet,
+    label: t(`common.diet.${diet}`),
+    mark: <DietShape diet={diet} />,
+  }));

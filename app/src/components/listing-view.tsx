@@ -2,6 +2,7 @@ import {
   approximateMealPrice,
   dayOf,
   daysServed,
+  formatRupees,
   menuColumns,
   offeredPlans,
   type Cutoffs,
@@ -11,7 +12,7 @@ import {
 } from '@tiffin/core';
 import type { ReactNode } from 'react';
 import { useToday } from '../api/clock';
-import { formatPhone, formatRupees, formatTime } from '../i18n/format';
+import { formatPhone, formatTime } from '../i18n/format';
 import { useTranslation } from '../i18n/i18n';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';

@@ -1,5 +1,5 @@
+import { formatRupees } from '@tiffin/core';
 import type { ReactNode } from 'react';
-import { formatRupees } from '../i18n/format';
 import { useTranslation } from '../i18n/i18n';
 import { Text } from '../ui/text';
 import type { Preset } from '../ui/theme';

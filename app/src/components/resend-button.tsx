@@ -1,11 +1,9 @@
+import { limits } from '@tiffin/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from '../i18n/i18n';
 import { Button } from '../ui/button';
 import { showToast } from '../ui/toast';
 import { signInErrorText } from './errors';
-
-/** The server sends nothing for a second request within this time. */
-const waitMs = 60_000;
 
 /** Mount it when an SMS code has just been sent. It counts down to when another can be. */
 export function ResendButton({ onResend }: { onResend: () => Promise<unknown> }): ReactNode {
@@ -18,7 +16,7 @@ export function ResendButton({ onResend }: { onResend: () => Promise<unknown> })
     const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, []);
-  const seconds = Math.ceil(Math.min(waitMs, sentAt + waitMs - now) / 1000);
+  const seconds = Math.ceil(Math.min(limits.resendMs, sentAt + limits.resendMs - now) / 1000);
 
   async function resend() {
     setBusy(true);

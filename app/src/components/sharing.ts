@@ -1,6 +1,5 @@
-import { lowestPrice, type Listing } from '@tiffin/core';
+import { formatRupees, lowestPrice, type Listing } from '@tiffin/core';
 import { t } from 'i18next';
-import { formatRupees } from '../i18n/format';
 import { publicLink } from '../platform/address';
 import { copyText } from '../platform/clipboard';
 import { shareText } from '../platform/share';

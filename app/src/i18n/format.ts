@@ -13,10 +13,6 @@ import { t } from 'i18next';
 // These read the current language, so a component that calls one must also call useTranslation.
 // Names come from the catalogue, since phones differ in the locales that their Intl knows.
 
-/** ₹1,20,000. Not Intl.NumberFormat, whose first use holds up the first cards on a slow phone. */
-export const formatRupees = (amount: number): string =>
-  `₹${String(amount).replace(/\d(?=(\d\d)*\d{3}$)/g, '$&,')}`;
-
 /** +91 98765 43210 */
 export const formatPhone = (phone: string): string => `+91 ${localPhone(phone)}`;
 
@@ -53,8 +49,10 @@ export function formatTime(time: string): string {
 }
 
 /** 9 Feb, 4:00 pm, in India. */
-export const formatInstant = (instant: number): string =>
-  `${formatDate(dateAt(instant))}, ${formatTime(timeAt(instant))}`;
+export function formatInstant(iso: string): string {
+  const instant = Date.parse(iso);
+  return `${formatDate(dateAt(instant))}, ${formatTime(timeAt(instant))}`;
+}
 
 /** A, B and C */
 export function formatList(items: readonly string[]): string {

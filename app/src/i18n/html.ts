@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import { currentLanguage } from './i18n';
 
 /** Markup that is safe to put in a page. Only `html` makes it. */
@@ -8,8 +9,7 @@ interface Markup {
 type Part = string | number | Markup | readonly Markup[];
 
 function render(part: Part): string {
-  if (typeof part !== 'object')
-    return String(part).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+  if (typeof part !== 'object') return escapeHtml(String(part));
   return 'markup' in part ? part.markup : part.map(render).join('');
 }
 

@@ -1,6 +1,6 @@
 let loading: Promise<void> | undefined;
 
-/** scripts/export-web.ts takes this script out of the first visit, and leaves its address. */
+/** scripts/first-visit.ts takes this script out of the first visit, and leaves its address. */
 export function loadSharedCode(): Promise<void> {
   const src = document.querySelector('meta[name=shared-code]')?.getAttribute('content');
   // Watch mode does not split the code.

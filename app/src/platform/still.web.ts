@@ -1,4 +1,4 @@
-export const isStill: boolean = typeof document === 'undefined';
+export const isStill = typeof document === 'undefined';
 
 const scrollerIn = (page: ParentNode | null) =>
   [...(page?.querySelectorAll('[data-testid=page]') ?? [])].at(-1);

@@ -36,8 +36,13 @@ export function Badge({
   );
 }
 
-/** A number of waiting things. It draws nothing for none. */
-export function CountBadge({ count }: { count: number }): ReactNode {
+export interface Count {
+  count?: number;
+  more?: boolean;
+}
+
+/** A number of waiting things. `more` says that there are others, not yet counted. */
+export function CountBadge({ count = 0, more }: Count): ReactNode {
   const { colors } = useTheme();
   if (count === 0) return null;
   return (
@@ -50,7 +55,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
       }}
     >
       <Text preset="caption" color="onAccent" maxScale={1.3} numberOfLines={1} bold center>
-        {count > 99 ? '99+' : count}
+        {count > 99 || more ? `${Math.min(count, 99)}+` : count}
       </Text>
     </View>
   );

@@ -12,7 +12,6 @@ interface Props {
   /** `radio` where only one chip of the group can be chosen. */
   role?: 'checkbox' | 'radio';
   icon?: IconName;
-  disabled?: boolean;
   /** No outline until it is selected, for a lesser choice. */
   plain?: boolean;
 }
@@ -23,17 +22,15 @@ export function Chip({
   onPress,
   role = 'checkbox',
   icon,
-  disabled,
   plain,
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const ink = selected ? 'accent' : disabled ? 'muted' : 'text';
+  const ink = selected ? 'accent' : 'text';
   const shownIcon = selected ? 'check' : icon;
   return (
     <Tappable
       role={role}
       aria-checked={selected}
-      disabled={disabled}
       onPress={onPress}
       style={{
         minHeight: size.touch,
@@ -50,7 +47,7 @@ export function Chip({
           paddingVertical: 7,
           borderRadius: 20,
           borderWidth: 1,
-          borderColor: colors[selected ? 'accent' : disabled ? 'line' : 'outline'],
+          borderColor: colors[selected ? 'accent' : 'outline'],
           backgroundColor: colors[selected ? 'accentTint' : 'surface'],
           ...(plain && !selected && { borderColor: 'transparent', backgroundColor: 'transparent' }),
         }}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from '../platform/svg';
 import { iconPaths, type IconName } from './icon-paths';
-import { tones, useTheme, type Color, type Tone } from './theme';
+import { useTheme, type Color } from './theme';
 
 export type { IconName };
 
@@ -35,11 +35,11 @@ export function Icon({
 }
 
 /** An icon on a tinted tile, to lead a row or a card. */
-export function IconTile({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactNode {
+export function IconTile({ name }: { name: IconName }): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={{ padding: 10, borderRadius: 12, backgroundColor: colors[tones[tone].tint] }}>
-      <Icon name={name} color={tones[tone].ink} />
+    <View style={{ padding: 10, borderRadius: 12, backgroundColor: colors.accentTint }}>
+      <Icon name={name} color="accent" />
     </View>
   );
 }

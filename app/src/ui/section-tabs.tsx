@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type View } from 'react-native';
 import { createStore } from '../platform/store';
-import { CountBadge } from './badge';
+import { CountBadge, type Count } from './badge';
 import { Row } from './layout';
 import { Tappable } from './tappable';
 import { Text } from './text';
@@ -10,7 +10,7 @@ import { size, useTheme } from './theme';
 interface Props<T extends string> {
   /** What a screen reader calls the group. */
   label: string;
-  tabs: readonly { value: T; label: string; count?: number }[];
+  tabs: readonly ({ value: T; label: string } & Count)[];
   value: T;
   onChange: (value: T) => void;
 }
@@ -72,7 +72,7 @@ export function SectionTabs<T extends string>({
               <Text preset="label" color={chosen ? 'accent' : 'muted'} bold>
                 {tab.label}
               </Text>
-              <CountBadge count={tab.count ?? 0} />
+              <CountBadge count={tab.count} more={tab.more} />
             </Tappable>
           );
         })}

@@ -6,7 +6,7 @@ import { Row, Stack } from './layout';
 import { useTheme } from './theme';
 
 /** The outline of cards to come. It is still, so there is no motion to reduce. */
-export function Skeleton({ cards = 3 }: { cards?: number }): ReactNode {
+export function Skeleton(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const block = (width: DimensionValue, height: number) => (
@@ -14,7 +14,7 @@ export function Skeleton({ cards = 3 }: { cards?: number }): ReactNode {
   );
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({ length: cards }, (_, index) => (
+      {Array.from({ length: 3 }, (_, index) => (
         <Card key={index}>
           <Row gap={12}>
             {block(72, 72)}

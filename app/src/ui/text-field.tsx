@@ -1,5 +1,5 @@
 import { cleanText, textLength } from '@tiffin/core';
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { describeField } from '../platform/accessibility';
 import { afterTap } from '../platform/after-tap';
@@ -23,8 +23,6 @@ export interface TextFieldProps
       | 'autoFocus'
       | 'enterKeyHint'
       | 'onSubmitEditing'
-      | 'textContentType'
-      | 'testID'
     > {
   value: string;
   onChangeText: (text: string) => void;
@@ -40,7 +38,6 @@ export interface TextFieldProps
   lines?: number;
   /** Large, spaced characters, for a code. */
   code?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({

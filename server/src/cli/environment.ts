@@ -29,6 +29,8 @@ export async function withContext(
   }
 }
 
+export const operatorSettings = (): Settings => settingsFor('production');
+
 /** An operator's command works on a database of either mode, and while its server runs. */
 export const operate = (work: (ctx: Context) => Promise<void>): Promise<void> =>
-  withContext(settingsFor('production'), work, { anyMode: true });
+  withContext(operatorSettings(), work, { anyMode: true });

@@ -6,9 +6,11 @@ import * as v from 'valibot';
 import { version } from '../../../package.json';
 import { OperatorError } from '../operator-error';
 import { Refusal } from '../refusal';
+import { addReviewer, createArea, printReviewers, removeReviewer } from './city';
+import { move, printStatus, renewKeys, restoreBackup, takeBackup } from './data';
 import { demo } from './demo';
-import * as operator from './operator';
 import { serve } from './serve';
+import { printTemplates, sendTestSms } from './sms';
 
 /** Reads an argument by the same rule as the app's form. */
 const as =
@@ -35,20 +37,20 @@ tiffin.command('serve').description('run in production').action(serve);
 tiffin
   .command('status')
   .description('show what can go wrong quietly; exit 1 if something has')
-  .action(operator.printStatus);
+  .action(printStatus);
 
 const reviewer = tiffin.command('reviewer').description('say who reviews listings');
 reviewer
   .command('add')
   .description('make a phone a reviewer')
   .argument(...phone)
-  .action(operator.addReviewer);
+  .action(addReviewer);
 reviewer
   .command('remove')
   .description('take that away, at once')
   .argument(...phone)
-  .action(operator.removeReviewer);
-reviewer.command('list').description("print the reviewers' phones").action(operator.printReviewers);
+  .action(removeReviewer);
+reviewer.command('list').description("print the reviewers' phones").action(printReviewers);
 
 tiffin
   .command('area')
@@ -56,40 +58,40 @@ tiffin
   .command('add')
   .description('add a delivery area')
   .argument('<name>', 'its name', as(areaNameField))
-  .action(operator.createArea);
+  .action(createArea);
 
 const sms = tiffin.command('sms').description('set up the SMS provider');
 sms
   .command('test')
   .description('send one message through the provider')
   .argument(...phone)
-  .action(operator.sendTestSms);
+  .action(sendTestSms);
 sms
   .command('templates')
   .description('print the texts to register')
   .addOption(new Option('--language <code>', 'only this language').choices(languages))
-  .action(operator.printTemplates);
+  .action(printTemplates);
 
 tiffin
   .command('backup')
   .description('save a checked copy, keys included, even while serving')
   .argument('<file>')
-  .action(operator.takeBackup);
+  .action(takeBackup);
 tiffin
   .command('restore')
   .description('put a backup into a stopped service')
   .argument('<file>')
-  .action(operator.restoreBackup);
+  .action(restoreBackup);
 tiffin
   .command('keys')
   .description('manage the signing keys')
   .command('replace')
   .description('replace leaked or lost keys, and sign everyone out')
-  .action(operator.renewKeys);
+  .action(renewKeys);
 tiffin
   .command('move')
   .description('copy a stopped SQLite service into the empty database at DATABASE_URL')
-  .action(operator.move);
+  .action(move);
 
 /** A stack only for the code's own faults. Those of the system and the database carry a code. */
 function explain(error: unknown): unknown {

@@ -16,7 +16,7 @@ export type Flag = 0 | 1;
 type Instant = number;
 type Json = string;
 
-export const flag = (value: boolean): Flag => (value ? 1 : 0);
+export const toFlag = (value: boolean): Flag => (value ? 1 : 0);
 
 export type Mode = 'demo' | 'production';
 export type CodePurpose = 'sign_in_code' | 'kitchen_code';

@@ -1,11 +1,22 @@
 import type { FastifyReply } from 'fastify';
-import type { Stored } from './answers';
+import { LRUCache } from 'lru-cache';
+import Negotiator from 'negotiator';
+import type { Encoding, Stored } from './answers';
 
 const publicHeaders = {
   // Kept by the client, but checked on every use: an unchanged answer costs a 304.
   'cache-control': 'no-cache',
   'x-content-type-options': 'nosniff',
 };
+
+// Clients send few different headers, so each is read once.
+const encodings = new LRUCache<string, Encoding | false>({
+  max: 50,
+  memoMethod(header) {
+    const accepted = new Negotiator({ headers: { 'accept-encoding': header } });
+    return (['br', 'gzip'] as const).find((name) => accepted.encoding([name])) ?? false;
+  },
+});
 
 /** Sets the reply's headers, and gives its body. `vary` names the headers that chose it. */
 export async function sendStored(
@@ -16,9 +27,7 @@ export async function sendStored(
   const { headers } = reply.request;
   reply.headers(publicHeaders).type(stored.type).header('etag', stored.etag).header('vary', vary);
   if (headers['if-none-match'] === stored.etag) return void reply.code(304);
-  const encoding = (['br', 'gzip'] as const).find((name) =>
-    headers['accept-encoding']?.includes(name),
-  );
+  const encoding = encodings.memo(headers['accept-encoding'] ?? '');
   if (!encoding || stored.bytes.length < 512) return stored.bytes;
   reply.header('content-encoding', encoding);
   return stored.compressed(encoding);

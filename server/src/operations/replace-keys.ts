@@ -1,16 +1,17 @@
 import type { Context } from '../context';
-import { transact } from '../db/database';
+import { transact, type Db } from '../db/database';
 import { fingerprint, generateKeys, readKeys, saveKeys, type Keys } from '../keys';
 import { seal, unseal } from '../sms/outbox';
+
+const recordedFingerprint = async (db: Db): Promise<string> =>
+  (await db.selectFrom('service').select('keyFingerprint').executeTakeFirstOrThrow())
+    .keyFingerprint;
 
 /** Signs everyone out. Manage codes do not depend on the keys, so they keep working. */
 export async function replaceKeys(ctx: Context): Promise<Keys> {
   const keys = generateKeys();
   await transact(ctx.db, async (trx) => {
-    const { keyFingerprint } = await trx
-      .selectFrom('service')
-      .select('keyFingerprint')
-      .executeTakeFirstOrThrow();
+    const keyFingerprint = await recordedFingerprint(trx);
     await trx
       .updateTable('service')
       .set({ keyFingerprint: fingerprint(keys) })
@@ -37,10 +38,7 @@ export async function replaceKeys(ctx: Context): Promise<Keys> {
 
 /** Lets a running server drop a leaked key without a restart. */
 export async function followKeys(ctx: Context): Promise<void> {
-  const { keyFingerprint } = await ctx.db
-    .selectFrom('service')
-    .select('keyFingerprint')
-    .executeTakeFirstOrThrow();
+  const keyFingerprint = await recordedFingerprint(ctx.db);
   if (keyFingerprint === fingerprint(ctx.keys)) return;
   const keys = readKeys(ctx.settings);
   if (keyFingerprint !== fingerprint(keys))

@@ -1,7 +1,6 @@
 import { languages, loadLocale, type Language } from '@tiffin/core';
 import { en } from '@tiffin/core/locales/en';
-import * as v from 'valibot';
-import { parseEnv, type Env } from '../settings';
+import { listOf, matching, parseEnv, type Env } from '../settings';
 import type { Sms } from './sender';
 import type { Template } from './templates';
 
@@ -27,16 +26,11 @@ const registration = new RegExp(`^(${languages.join('|')})(:(${templates.join('|
 export function readWording(env: Env, publicUrl: string | undefined): Wording {
   const { TIFFIN_SMS_LANGUAGES: registered } = parseEnv(
     {
-      TIFFIN_SMS_LANGUAGES: v.optional(
-        v.pipe(
-          v.string(),
-          v.transform((text) => text.split(/[\s,]+/)),
-          v.everyItem(
-            (item) => registration.test(item),
-            'comma-separated languages or templates, such as hi,mr:sign_in_code',
-          ),
+      TIFFIN_SMS_LANGUAGES: listOf(
+        matching(
+          registration,
+          'comma-separated languages or templates, such as hi,mr:sign_in_code',
         ),
-        'en',
       ),
     },
     env,

@@ -1,4 +1,4 @@
-import { lowestPrice, type Listing } from '@tiffin/core';
+import { areaNames, formatRupees, lowestPrice, type Listing } from '@tiffin/core';
 import { en } from '@tiffin/core/locales/en';
 import escapeHtml from 'escape-html';
 
@@ -9,14 +9,10 @@ export function withLinkPreview(
   areas: readonly { id: string; name: string }[],
   publicUrl: string | undefined,
 ): string {
-  const price = en.common.fromPerMonth.replace(
-    '{{price}}',
-    `₹${lowestPrice(kitchen).toLocaleString('en-IN')}`,
-  );
-  const areaNames = areas.filter(({ id }) => kitchen.areaIds.includes(id)).map(({ name }) => name);
+  const price = en.common.fromPerMonth.replace('{{price}}', formatRupees(lowestPrice(kitchen)));
   const title = escapeHtml(`${kitchen.name} · ${en.common.appName}`);
   const description = escapeHtml(
-    [en.common.diet[kitchen.diet], price, areaNames.join(', ')].join(' · '),
+    [en.common.diet[kitchen.diet], price, areaNames(areas, kitchen.areaIds).join(', ')].join(' · '),
   );
   const tags = [
     `<meta name="description" content="${description}" />`,

@@ -1,3 +1,6 @@
+import { bn } from '@tiffin/core/locales/bn';
+import { en } from '@tiffin/core/locales/en';
+import { hi } from '@tiffin/core/locales/hi';
 import { newKitchen } from '../../test/jest';
 
 const withWeb = (listing = {}) => newKitchen(listing, { env: { TIFFIN_WEB_DIR: 'dist/web' } });
@@ -11,9 +14,31 @@ test("a kitchen's link has a preview in which its name stays text", async () => 
   expect(body).toContain(
     '<meta property="og:description" content="Veg · from ₹3,000/month · College Road" />',
   );
+  expect(body).not.toContain('</title><script>');
   expect(headers.get('content-security-policy')).toContain("default-src 'self'");
   await kitchen.ok(`PATCH /kitchens/${kitchen.id}/settings`, { paused: true });
   expect(await city.ok(`GET /kitchen/${kitchen.id}`)).not.toContain('Rasoi');
+});
+
+test("the first page is drawn in each visitor's language, and is never stale", async () => {
+  const { city, kitchen } = await withWeb();
+  const pageIn = async (language) =>
+    (await city.call('GET /', undefined, { 'accept-language': language })).body;
+  const pages = await Promise.all(['hi-IN', 'fr, bn;q=0.8, en;q=0.5', 'ta'].map(pageIn));
+  for (const [index, { browse }] of [hi, bn, en].entries())
+    expect(pages[index]).toMatch(new RegExp(`${browse.search}.*Sample Rasoi.*₹3,000`));
+  await kitchen.ok(`PATCH /kitchens/${kitchen.id}/settings`, { paused: true });
+  expect(await pageIn('en')).not.toContain('Sample Rasoi');
+});
+
+test.each([
+  ['gzip, deflate, br', 'br'],
+  ['br;q=0, GZIP', 'gzip'],
+  ['identity', null],
+])('a client that accepts "%s" gets %s', async (accepted, encoding) => {
+  const { city } = await withWeb();
+  const { headers } = await city.call('GET /', undefined, { 'accept-encoding': accepted });
+  expect(headers.get('content-encoding')).toBe(encoding);
 });
 
 test("the app's addresses get its page, and the API's and missing files get 404", async () => {

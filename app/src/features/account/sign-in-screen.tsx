@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
 import { dinerSession, useDiner } from '../../api/sessions';
-import { CodeStep } from '../../components/code-step';
-import { PhoneStep } from '../../components/phone-step';
+import { PhoneProof, type Proof } from '../../components/phone-proof';
 import { useGo, useParams } from '../../components/routes';
 import { currentLanguage, useTranslation } from '../../i18n/i18n';
 
@@ -13,18 +12,16 @@ export function SignInScreen(): ReactNode {
   const subscribeTo = useParams<'SignIn'>()?.subscribeTo;
   const signedIn = useDiner() !== undefined;
   const focused = useIsFocused();
-  const [sent, setSent] = useState(false);
   const language = currentLanguage();
   const send = useApiMutation({
     as: 'public',
     refresh: [],
-    call: (api, number: string) => api.POST('/auth/start', { body: { phone: number, language } }),
+    call: (api, phone: string) => api.POST('/auth/start', { body: { phone, language } }),
   });
-  const phone = send.variables ?? '';
   const verify = useApiMutation({
     as: 'public',
     refresh: [],
-    call: (api, code: string) => api.POST('/auth/verify', { body: { phone, code, language } }),
+    call: (api, proof: Proof) => api.POST('/auth/verify', { body: { ...proof, language } }),
     onSuccess: (session) => dinerSession.set(session),
   });
 
@@ -34,23 +31,12 @@ export function SignInScreen(): ReactNode {
     else go.back();
   }, [signedIn, focused, subscribeTo, go]);
 
-  const title = t('account.signIn');
-  if (sent)
-    return (
-      <CodeStep
-        title={title}
-        phone={phone}
-        onVerify={verify.mutateAsync}
-        onResend={() => send.mutateAsync(phone)}
-        onChangeNumber={() => setSent(false)}
-      />
-    );
   return (
-    <PhoneStep
-      title={title}
+    <PhoneProof
+      title={t('account.signIn')}
       message={t('account.phoneMessage')}
-      phone={phone}
-      onSend={(number) => send.mutateAsync(number).then(() => setSent(true))}
+      onSend={send.mutateAsync}
+      onVerify={verify.mutateAsync}
     />
   );
 }

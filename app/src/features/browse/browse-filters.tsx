@@ -1,9 +1,8 @@
-import { diets } from '@tiffin/core';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { Area } from '../../api/kitchens';
 import { toggled } from '../../components/choice-chips';
-import { DietShape } from '../../components/diet-mark';
+import { dietOptions } from '../../components/diet-mark';
 import { useTranslation } from '../../i18n/i18n';
 import { Chip } from '../../ui/chip';
 import { Row, Stack } from '../../ui/layout';
@@ -27,14 +26,7 @@ export function BrowseFilters({
         label={t('browse.diet')}
         value={choices.diet}
         onChange={(diet) => choose({ diet })}
-        options={[
-          { value: undefined, label: t('browse.all') },
-          ...diets.map((diet) => ({
-            value: diet,
-            label: t(`common.diet.${diet}`),
-            mark: <DietShape diet={diet} />,
-          })),
-        ]}
+        options={[{ value: undefined, label: t('browse.all') }, ...dietOptions()]}
       />
       <ScrollView
         horizontal

@@ -1,13 +1,7 @@
-import { meals } from '@tiffin/core';
+import { areaNames, meals } from '@tiffin/core';
 import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useToday } from '../../api/clock';
-import {
-  areaNames,
-  useAreas,
-  useKitchens,
-  type Area,
-  type KitchenSummary,
-} from '../../api/kitchens';
+import { useAreas, useKitchens, type Area, type KitchenSummary } from '../../api/kitchens';
 import { useService } from '../../api/service';
 import { KitchenCard } from '../../components/kitchen-card';
 import { LanguageButton } from '../../components/language-button';

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import { areaNames } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { areaNames, useAreas, useKitchen, type Kitchen } from '../../api/kitchens';
+import { useAreas, useKitchen, type Kitchen } from '../../api/kitchens';
 import { useDiner } from '../../api/sessions';
 import { CallButton } from '../../components/call-button';
 import { ListingView } from '../../components/listing-view';

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { matchKey } from '@tiffin/core';
+import { matchKey, searchFor } from '@tiffin/core';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useKitchenRequests } from '../../api/cook-requests';
 import type { PlanRequest } from '../../api/plans';
@@ -42,8 +42,8 @@ function useCustomers(search: string) {
         .sort((a, b) => alphabet.compare(a.plan.name, b.plan.name)),
     [data],
   );
-  const wanted = matchKey(search).split(' ');
-  const found = sorted?.filter(({ words }) => wanted.every((word) => words.includes(word)));
+  const isFound = searchFor(search);
+  const found = sorted?.filter(({ words }) => isFound(words));
   return { query, customers: found?.map(({ plan }) => plan) };
 }
 

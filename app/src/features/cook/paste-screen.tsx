@@ -1,8 +1,7 @@
-import { localPhone } from '@tiffin/core';
+import { areaNames, localPhone } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { clearDrafts, readDraft, saveDraft } from '../../api/drafts';
-import { areaNames } from '../../api/kitchens';
 import { useKitchenId } from '../../api/managed-kitchen';
 import { useApiMutation } from '../../api/mutations';
 import { useOnline } from '../../api/query-client';

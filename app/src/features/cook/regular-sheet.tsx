@@ -16,7 +16,7 @@ import { useApiMutation } from '../../api/mutations';
 import type { PlanRequest } from '../../api/plans';
 import { AreaChoice, MealChips } from '../../components/choice-chips';
 import { FormField, FormText, PhoneField } from '../../components/form-fields';
-import { QueryState } from '../../components/query-state';
+import { NoAnswer } from '../../components/query-state';
 import { SubmitButton } from '../../components/submit-button';
 import { useSchemaForm } from '../../components/use-schema-form';
 import { useTranslation } from '../../i18n/i18n';
@@ -52,7 +52,7 @@ export function RegularSheet(props: Props): ReactNode {
     return <RegularForm {...props} title={title} kitchen={kitchen} areas={areas} />;
   return (
     <Sheet title={title} onClose={props.onClose}>
-      <QueryState query={waitingFor}>{() => null}</QueryState>
+      <NoAnswer query={waitingFor} />
     </Sheet>
   );
 }

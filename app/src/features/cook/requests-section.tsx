@@ -4,7 +4,7 @@ import { useKitchenRequests, useWaitingRequests } from '../../api/cook-requests'
 import type { PlanRequest } from '../../api/plans';
 import { ErrorNotice } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
-import { QueryState } from '../../components/query-state';
+import { NoAnswer } from '../../components/query-state';
 import { useGo } from '../../components/routes';
 import { StatusChip } from '../../components/status-chip';
 import { formatMeals, formatRange } from '../../i18n/format';
@@ -53,7 +53,7 @@ export function RequestsSection(frame: FrameProps): ReactNode {
   if (!waitingQuery.data)
     return (
       <Screen {...frame}>
-        <QueryState query={waitingQuery}>{() => null}</QueryState>
+        <NoAnswer query={waitingQuery} />
       </Screen>
     );
 

@@ -1,12 +1,10 @@
 import { timeAt, type IsoDate, type Meal, type Slot } from '@tiffin/core';
-import { lookAt, withDue } from '@tiffin/core/sheet-changes';
+import { lookAt } from '@tiffin/core/sheet-changes';
 import { useState, type ReactNode } from 'react';
 import { useNow, useToday } from '../../api/clock';
 import { useWaitingRequests } from '../../api/cook-requests';
-import { sheetsKey, useSheet, type Delivery, type SheetMeal } from '../../api/cook-sheet';
+import { useSheet, type SheetMeal } from '../../api/cook-sheet';
 import { useManagedKitchen } from '../../api/managed-kitchen';
-import { useApiMutation } from '../../api/mutations';
-import { toastError } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
 import { usableData } from '../../components/query-state';
 import { useGo } from '../../components/routes';
@@ -16,8 +14,6 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Section } from '../../ui/layout';
 import type { FrameProps } from '../../ui/screen-frame';
-import { showToast } from '../../ui/toast';
-import { customerName } from './customer-name';
 import { DayPicker } from './day-picker';
 import { deliveryItems, DeliveryRow } from './delivery-row';
 import { MealCounts } from './meal-counts';
@@ -25,7 +21,8 @@ import { mealsOnMenu } from './sheet-export';
 import { Changes, Departures } from './sheet-news';
 import { SheetTools } from './sheet-tools';
 import { StandingNotice } from './standing-notice';
-import { useLastLook, type LastLook } from './use-last-look';
+import { useLastLook } from './use-last-look';
+import { useSheetSkip } from './use-sheet-skip';
 import { WaitingCard } from './waiting-card';
 
 /** By these times a meal has gone out, and the next one is on her mind. */
@@ -34,42 +31,6 @@ const goneOutBy: Record<Meal, string> = { breakfast: '10:00', lunch: '15:00', di
 function likeliestMeal(meals: readonly SheetMeal[], time: string) {
   const eaten = meals.filter(({ count, skipped }) => count + skipped.length > 0);
   return eaten.find(({ meal }) => time < goneOutBy[meal]) ?? eaten.at(-1) ?? meals[0];
-}
-
-interface Skip extends Slot {
-  delivery: Delivery;
-  skipped: boolean;
-}
-
-function useSkip(amend: LastLook['amend']) {
-  const { t } = useTranslation();
-  const skip = useApiMutation({
-    as: 'owner',
-    refresh: [sheetsKey],
-    async call(api, { delivery: { requestId: id }, date, meal, skipped }: Skip) {
-      const reply = await api.PUT('/requests/{id}/skips', {
-        params: { path: { id } },
-        body: { from: date, to: date, meals: [meal], skipped },
-      });
-      // What she did herself is no news to her.
-      if (reply.data) amend(date, (look) => withDue(look, meal, id, !skipped));
-      return reply;
-    },
-    onSuccess(_answer, done) {
-      showToast(
-        t(done.skipped ? 'cook.today.skippedToast' : 'cook.today.restoredToast', {
-          meal: t(`common.meal.${done.meal}`),
-          name: customerName(done.delivery.name, done.delivery.phone),
-        }),
-        {
-          label: t('common.undo'),
-          onPress: () => skip.mutate({ ...done, skipped: !done.skipped }),
-        },
-      );
-    },
-    onError: toastError,
-  });
-  return skip;
 }
 
 /** The request that has waited longest, so that it can be answered without leaving Today. */
@@ -128,7 +89,7 @@ export function TodaySection(frame: FrameProps): ReactNode {
   const query = useSheet(date);
   const sheet = usableData(query);
   const { look, amend } = useLastLook(sheet);
-  const skip = useSkip(amend);
+  const skip = useSheetSkip(amend);
 
   const meals = sheet ? mealsOnMenu(sheet) : [];
   const shown =

@@ -1,5 +1,6 @@
 import { listingSchema, type Listing } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
+import { areasKey } from '../../api/kitchens';
 import { useApiMutation } from '../../api/mutations';
 import { useGo } from '../../components/routes';
 import { SubmitButton } from '../../components/submit-button';
@@ -38,7 +39,7 @@ function NewListing({ onListed }: { onListed: (code: string) => void }) {
   const go = useGo();
   const submit = useApiMutation({
     as: 'public',
-    refresh: [['public', 'areas']],
+    refresh: [areasKey],
     call: (api, listing: Listing) =>
       api.POST('/kitchens', { body: { ...listing, language: currentLanguage() } }),
     onSuccess: ({ manageCode }) => onListed(manageCode),

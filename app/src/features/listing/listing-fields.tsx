@@ -1,6 +1,6 @@
 import { useSelector } from '@tanstack/react-form';
 import {
-  diets,
+  areaNames,
   listingSchema,
   listingWarnings,
   planSizes,
@@ -10,8 +10,8 @@ import {
 } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { areaNames, useAreas } from '../../api/kitchens';
-import { DietShape } from '../../components/diet-mark';
+import { useAreas } from '../../api/kitchens';
+import { dietOptions } from '../../components/diet-mark';
 import { FormField, FormText, PhoneField } from '../../components/form-fields';
 import { ListingView } from '../../components/listing-view';
 import { WarningNotices } from '../../components/listing-warnings';
@@ -45,11 +45,7 @@ export function ListingFields({ form }: { form: ListingForm }): ReactNode {
                 label={t('listing.diet')}
                 value={value}
                 onChange={onPick}
-                options={diets.map((diet) => ({
-                  value: diet,
-                  label: t(`common.diet.${diet}`),
-                  mark: <DietShape diet={diet} />,
-                }))}
+                options={dietOptions()}
               />
             </Field>
           )}

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { openKitchen } from '../../api/account';
 import { useApiMutation } from '../../api/mutations';
-import { CodeStep } from '../../components/code-step';
 import { ErrorNotice } from '../../components/errors';
-import { PhoneStep } from '../../components/phone-step';
+import { PhoneProof, type Proof } from '../../components/phone-proof';
 import { useGo } from '../../components/routes';
 import { WriteButton } from '../../components/write-button';
 import { useTranslation } from '../../i18n/i18n';
@@ -16,33 +15,20 @@ import { useSendKitchenCode } from './send-kitchen-code';
 
 export function LostCodeScreen(): ReactNode {
   const { t } = useTranslation();
-  const title = t('listing.lostTitle');
   const send = useSendKitchenCode();
-  const phone = send.variables ?? '';
-  const [sent, setSent] = useState(false);
   const prove = useApiMutation({
     as: 'public',
     refresh: [],
-    call: (api, code: string) => api.POST('/kitchens/phone/verify', { body: { phone, code } }),
+    call: (api, body: Proof) => api.POST('/kitchens/phone/verify', { body }),
   });
 
   if (prove.data) return <ChooseKitchen {...prove.data} onExpired={prove.reset} />;
-  if (sent)
-    return (
-      <CodeStep
-        title={title}
-        phone={phone}
-        onVerify={prove.mutateAsync}
-        onResend={() => send.mutateAsync(phone)}
-        onChangeNumber={() => setSent(false)}
-      />
-    );
   return (
-    <PhoneStep
-      title={title}
+    <PhoneProof
+      title={t('listing.lostTitle')}
       message={t('listing.lostIntro')}
-      phone={phone}
-      onSend={(number) => send.mutateAsync(number).then(() => setSent(true))}
+      onSend={send.mutateAsync}
+      onVerify={prove.mutateAsync}
     />
   );
 }

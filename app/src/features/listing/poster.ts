@@ -1,7 +1,7 @@
-import { lowestPrice, type Listing } from '@tiffin/core';
+import { formatRupees, lowestPrice, type Listing } from '@tiffin/core';
 import { t } from 'i18next';
 import { encode } from 'uqr';
-import { formatPhone, formatRupees } from '../../i18n/format';
+import { formatPhone } from '../../i18n/format';
 import { html, printablePage } from '../../i18n/html';
 
 /** The code's dark squares as one path, with the quiet border that scanners need. */

@@ -14,7 +14,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useToday } from '../../api/clock';
-import { useAreas, useKitchen, type Area, type Kitchen } from '../../api/kitchens';
+import { kitchenKey, useAreas, useKitchen, type Area, type Kitchen } from '../../api/kitchens';
 import { useApiMutation } from '../../api/mutations';
 import { AreaChoice } from '../../components/choice-chips';
 import { FormField, FormText } from '../../components/form-fields';
@@ -85,7 +85,7 @@ function SubscribeForm({ kitchen, areas }: { kitchen: Kitchen; areas: Area[] }) 
   const send = useApiMutation({
     as: 'diner',
     // After `price_changed`, the form shows the new price, and Submit confirms that one.
-    refresh: [['diner'], ['public', 'kitchen', kitchen.id]],
+    refresh: [['diner'], kitchenKey(kitchen.id)],
     call: (api, { plan, ...rest }: v.InferOutput<typeof schema>) =>
       api.POST('/requests', { body: { kitchenId: kitchen.id, ...plan, ...rest } }),
     onSuccess() {

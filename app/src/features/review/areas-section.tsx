@@ -1,7 +1,9 @@
 import { areaNameField, limits } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import type { Answer } from '../../api/answers';
+import { areasKey } from '../../api/kitchens';
 import { useApiMutation } from '../../api/mutations';
+import { useAllAreas } from '../../api/review';
 import { Confirm } from '../../components/confirm';
 import { toastError } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
@@ -16,11 +18,10 @@ import { ListRow } from '../../ui/list-row';
 import type { FrameProps } from '../../ui/screen-frame';
 import { useTheme } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
-import { useAllAreas } from './review-api';
 
 type Areas = Answer<'/review/areas'>;
 
-const refresh = [['reviewer'], ['public', 'areas']] as const;
+const refresh = [['reviewer'], areasKey] as const;
 const nameRule = { rule: areaNameField, limit: limits.areaName.max };
 
 function useAddArea() {

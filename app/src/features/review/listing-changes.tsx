@@ -1,4 +1,6 @@
 import {
+  areaNames,
+  formatRupees,
   listingChanges,
   planSizes,
   priceKeys,
@@ -7,8 +9,8 @@ import {
 } from '@tiffin/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { areaNames, type Area } from '../../api/kitchens';
-import { formatPhone, formatRupees } from '../../i18n/format';
+import { type Area } from '../../api/kitchens';
+import { formatPhone } from '../../i18n/format';
 import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';
 import { Stack } from '../../ui/layout';

@@ -64,7 +64,7 @@ function LogEntry({
           ) : null}
           <Row wrap spread style={{ rowGap: 0 }}>
             <Text preset="small" color="muted">
-              {formatInstant(Date.parse(createdAt))}
+              {formatInstant(createdAt)}
             </Text>
             <Text preset="small" color="muted">
               {reviewerPhone ? formatPhone(reviewerPhone) : t('review.operator')}

@@ -48,7 +48,7 @@ export function OverviewSection(frame: FrameProps): ReactNode {
                   title={name}
                   detail={t('review.unansweredSince', {
                     number: waiting,
-                    time: formatInstant(Date.parse(since)),
+                    time: formatInstant(since),
                   })}
                   end={<CallButton iconOnly phone={phone} name={name} />}
                 />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useQueue } from '../../api/review';
 import { QueryList } from '../../components/query-list';
 import { formatInstant } from '../../i18n/format';
 import { useTranslation } from '../../i18n/i18n';
@@ -8,7 +9,6 @@ import { Row, Stack } from '../../ui/layout';
 import type { FrameProps } from '../../ui/screen-frame';
 import { Text } from '../../ui/text';
 import { ReviewedListing } from './reviewed-listing';
-import { useQueue } from './review-api';
 
 export function QueueSection(frame: FrameProps): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function QueueSection(frame: FrameProps): ReactNode {
                 {t(kitchen.live ? 'review.isEdit' : 'review.isNew')}
               </Text>
               <Text preset="small" color="muted">
-                {t('review.submitted', { time: formatInstant(Date.parse(kitchen.submittedAt)) })}
+                {t('review.submitted', { time: formatInstant(kitchen.submittedAt) })}
               </Text>
             </Row>
           </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useApiMutation } from '../../api/mutations';
+import { useReports, type Report } from '../../api/review';
 import { toastError } from '../../components/errors';
 import { QueryList } from '../../components/query-list';
 import { useGo } from '../../components/routes';
@@ -14,7 +15,6 @@ import { Notice } from '../../ui/notice';
 import type { FrameProps } from '../../ui/screen-frame';
 import { showToast } from '../../ui/toast';
 import { HideButton } from './hide-button';
-import { useReports, type Report } from './review-api';
 
 export function ReportsSection(frame: FrameProps): ReactNode {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ function ReportCard({ report }: { report: Report }) {
       <ListRow
         bare
         title={name}
-        detail={formatInstant(Date.parse(report.createdAt))}
+        detail={formatInstant(report.createdAt)}
         onPress={() => go.to('ReviewKitchen', { id })}
       />
       <Notice

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import type { PagedQuery } from '../../api/queries';
+import { useQueue, useReports } from '../../api/review';
 import { useGo, useParams } from '../../components/routes';
 import { useTranslation } from '../../i18n/i18n';
 import { SectionTabs } from '../../ui/section-tabs';
@@ -8,7 +10,6 @@ import { LogSection } from './log-section';
 import { OverviewSection } from './overview-section';
 import { QueueSection } from './queue-section';
 import { ReportsSection } from './reports-section';
-import { useQueue, useReports } from './review-api';
 
 const sections = [
   ['queue', QueueSection],
@@ -24,9 +25,9 @@ export function ReviewScreen(): ReactNode {
   const go = useGo();
   const asked = useParams<'Review'>()?.section;
   const [current, Section] = sections.find(([name]) => name === asked) ?? sections[0];
-  const waiting: Record<string, number | undefined> = {
-    queue: useQueue().data?.length,
-    reports: useReports().data?.length,
+  const waiting: Record<string, PagedQuery<unknown> | undefined> = {
+    queue: useQueue(),
+    reports: useReports(),
   };
   return (
     <Section
@@ -37,7 +38,8 @@ export function ReviewScreen(): ReactNode {
           tabs={sections.map(([value]) => ({
             value,
             label: t(`review.sections.${value}`),
-            count: waiting[value],
+            count: waiting[value]?.data?.length,
+            more: waiting[value]?.hasNextPage,
           }))}
           value={current}
           onChange={(section) => go.tab('Review', { section })}

@@ -1,7 +1,7 @@
-import { listingWarnings } from '@tiffin/core';
+import { areaNames, listingWarnings } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
-import { areaNames } from '../../api/kitchens';
 import { useApiMutation } from '../../api/mutations';
+import { useAllAreas, type Reviewed } from '../../api/review';
 import { CallButton } from '../../components/call-button';
 import { toastConflict, toastError } from '../../components/errors';
 import { ListingView } from '../../components/listing-view';
@@ -13,7 +13,6 @@ import { Button } from '../../ui/button';
 import { Divider, Row } from '../../ui/layout';
 import { showToast } from '../../ui/toast';
 import { ListingChanges } from './listing-changes';
-import { useAllAreas, type Reviewed } from './review-api';
 import { OwnerNoteSheet } from './owner-note-sheet';
 
 /** The newest revision with its flags. An edit leads with what changed and the decision. */

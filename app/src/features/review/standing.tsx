@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import type { Reviewed } from '../../api/review';
 import { ListingStatusChip } from '../../components/status-chip';
 import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
-import type { Reviewed } from './review-api';
 
 /** Whether diners can see the kitchen, and any revision that is not live. */
 export function Standing({

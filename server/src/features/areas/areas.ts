@@ -1,7 +1,7 @@
 import { matchKey } from '@tiffin/core';
 import type { Context } from '../../context';
 import { transact, type Db, type Trx } from '../../db/database';
-import { flag } from '../../db/tables';
+import { toFlag } from '../../db/tables';
 import { notFound, Refusal } from '../../refusal';
 import { touchCatalogue } from '../catalogue/version';
 import { claimId } from '../limits/idempotency';
@@ -76,7 +76,7 @@ export const changeArea = (
     const { name = before.name, active = before.active === 1 } = changes;
     await trx
       .updateTable('areas')
-      .set({ active: flag(active), ...(await claimName(trx, id, name)) })
+      .set({ active: toFlag(active), ...(await claimName(trx, id, name)) })
       .where('id', '=', id)
       .execute();
     if (name !== before.name)
@@ -86,7 +86,7 @@ export const changeArea = (
         subject: name,
         note: before.name,
       });
-    if (flag(active) !== before.active)
+    if (toFlag(active) !== before.active)
       await logDecision(ctx, trx, {
         reviewerId,
         action: active ? 'area_reactivated' : 'area_deactivated',

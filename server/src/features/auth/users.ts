@@ -3,7 +3,7 @@ import type { Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
 import { transact, type Trx } from '../../db/database';
-import { flag, type Tables } from '../../db/tables';
+import { toFlag, type Tables } from '../../db/tables';
 import type { Diner } from '../../http/route';
 
 /** Makes the user if the phone is new. In the demo, a phone's id is fixed. */
@@ -37,7 +37,7 @@ export async function setLanguage(ctx: Context, userId: string, language: Langua
 }
 
 export async function setReviewer(ctx: Context, phone: string, isReviewer: boolean): Promise<void> {
-  await transact(ctx.db, (trx) => saveUser(ctx, trx, phone, { isReviewer: flag(isReviewer) }));
+  await transact(ctx.db, (trx) => saveUser(ctx, trx, phone, { isReviewer: toFlag(isReviewer) }));
 }
 
 export async function listReviewers(ctx: Context): Promise<string[]> {

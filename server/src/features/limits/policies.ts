@@ -1,4 +1,4 @@
-import { dayMs, hourMs, minuteMs } from '@tiffin/core';
+import { dayMs, hourMs, limits } from '@tiffin/core';
 import type { Settings } from '../../settings';
 
 export interface Policy {
@@ -15,7 +15,7 @@ const perDay = (max: number) => ({ max, ms: dayMs });
 export const policies = {
   wrongSmsCodes: { name: 'wrong-sms-code', windows: [perHour(5), perDay(20)] },
   wrongManageCodes: { name: 'wrong-manage-code', windows: [perHour(5)], locksOut: true },
-  resends: { name: 'resend', windows: [{ max: 1, ms: minuteMs }] },
+  resends: { name: 'resend', windows: [{ max: 1, ms: limits.resendMs }] },
   codesToPhone: { name: 'codes-to-phone', windows: [perHour(5), perDay(10)] },
   noticesToPhone: { name: 'notices-to-phone', windows: [perDay(20)] },
   listings: { name: 'listings', windows: [perDay(3)] },

@@ -1,7 +1,7 @@
 import { listingStatuses, type Cutoffs, type Language } from '@tiffin/core';
 import * as v from 'valibot';
 import type { Context } from '../../context';
-import { flag as toFlag } from '../../db/tables';
+import { toFlag } from '../../db/tables';
 import { flag, named, optionalText, text } from '../../http/wire';
 import { notFound } from '../../refusal';
 import { isListed } from '../catalogue/listed';

@@ -1,5 +1,5 @@
-import type { Answer } from '../../api/answers';
-import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../../api/queries';
+import type { Answer } from './answers';
+import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './queries';
 
 export type Reviewed = Answer<'/review/kitchens/{id}'>;
 export type Report = Answer<'/review/reports'>['reports'][number];
