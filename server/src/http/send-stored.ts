@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import Negotiator from 'negotiator';
-import type { Encoding, Stored } from './answers';
+import { encodings, type Encoding, type Stored } from './answers';
 
 const publicHeaders = {
   // Kept by the client, but checked on every use: an unchanged answer costs a 304.
@@ -10,11 +10,11 @@ const publicHeaders = {
 };
 
 // Clients send few different headers, so each is read once.
-const encodings = new LRUCache<string, Encoding | false>({
+const encodingFor = new LRUCache<string, Encoding>({
   max: 50,
   memoMethod(header) {
     const accepted = new Negotiator({ headers: { 'accept-encoding': header } });
-    return (['br', 'gzip'] as const).find((name) => accepted.encoding([name])) ?? false;
+    return encodings.find((name) => accepted.encoding([name])) ?? 'identity';
   },
 });
 
@@ -27,8 +27,7 @@ export async function sendStored(
   const { headers } = reply.request;
   reply.headers(publicHeaders).type(stored.type).header('etag', stored.etag).header('vary', vary);
   if (headers['if-none-match'] === stored.etag) return void reply.code(304);
-  const encoding = encodings.memo(headers['accept-encoding'] ?? '');
-  if (!encoding || stored.bytes.length < 512) return stored.bytes;
-  reply.header('content-encoding', encoding);
-  return stored.compressed(encoding);
+  const encoding = encodingFor.memo(headers['accept-encoding'] ?? '');
+  if (encoding !== 'identity') reply.header('content-encoding', encoding);
+  return stored.body(encoding);
 }

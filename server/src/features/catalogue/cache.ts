@@ -29,7 +29,4 @@ export function catalogueCache<T extends object>(
 }
 
 // The extra kilobyte stands for the entry itself, so that small answers cannot pile up unseen.
-export const publicAnswer = catalogueCache<Stored>(
-  12 * 2 ** 20,
-  ({ bytes }) => bytes.length + 1024,
-);
+export const publicAnswer = catalogueCache<Stored>(12 * 2 ** 20, ({ size }) => size + 1024);
