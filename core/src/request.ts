@@ -39,6 +39,10 @@ export function isAllowedStart(date: IsoDate, today: IsoDate): boolean {
   return date >= min && date <= max;
 }
 
+/** The furthest day for a skip, a closed day or a plan's end. */
+export const lastPlannableDay = (today: IsoDate): IsoDate =>
+  addDays(today, limits.planningDaysAhead);
+
 /** Someone who eats from a kitchen without an account. The cook keeps these herself. */
 export const regularFields = {
   name: textField({ min: 1, max: limits.personName }),

@@ -1,8 +1,5 @@
-import { useEffect } from 'react';
-import { currentLanguage, useTranslation } from '../i18n/i18n';
-import { send, sendWith } from './client';
-import { useApiQuery } from './queries';
-import { dinerSession, ownerSession, useDiner, useOwner, type OwnerSession } from './sessions';
+import { sendWith } from './client';
+import { dinerSession, ownerSession, type OwnerSession } from './sessions';
 
 /** Signs out here at once, even offline, and tells the server if it can. */
 export function signOut(): void {
@@ -33,35 +30,4 @@ export function openKitchen({ kitchenId, token, deviceToken }: OwnerSession): vo
   const last = ownerSession.get();
   if (last) void endOwnerSession(last);
   ownerSession.set({ kitchenId, token, deviceToken });
-}
-
-/** Keeps the reviewer flag true on this device, and the language of messages true on the server. */
-export function useAccountSync(): void {
-  useTranslation();
-  const language = currentLanguage();
-  const userId = useDiner()?.id;
-  const me = useApiQuery({
-    key: ['diner', 'me'],
-    enabled: userId !== undefined,
-    call: (api) => api.GET('/me'),
-  }).data;
-
-  useEffect(() => {
-    const session = dinerSession.get();
-    if (me && session?.user.id === me.id && session.user.isReviewer !== me.isReviewer) {
-      dinerSession.set({ ...session, user: me });
-    }
-  }, [me]);
-
-  useEffect(() => {
-    if (userId) void send('diner', (api) => api.PATCH('/me', { body: { language } }));
-  }, [userId, language]);
-
-  const id = useOwner()?.kitchenId;
-  useEffect(() => {
-    if (id)
-      void send('owner', (api) =>
-        api.PATCH('/kitchens/{id}/settings', { params: { path: { id } }, body: { language } }),
-      );
-  }, [id, language]);
 }

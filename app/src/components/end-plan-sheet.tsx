@@ -1,4 +1,4 @@
-import { addDays, limits, type IsoDate } from '@tiffin/core';
+import { lastPlannableDay, type IsoDate } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../api/clock';
 import { useApiMutation } from '../api/mutations';
@@ -60,7 +60,7 @@ export function EndPlanSheet({
       <Calendar
         today={today}
         min={today}
-        max={addDays(today, limits.planningDaysAhead)}
+        max={lastPlannableDay(today)}
         selected={lastDay}
         onPick={setLastDay}
       />

@@ -1,4 +1,11 @@
-import { addDays, addMonths, laterOf, limits, planMonth, type IsoDate } from '@tiffin/core';
+import {
+  addDays,
+  addMonths,
+  lastPlannableDay,
+  laterOf,
+  planMonth,
+  type IsoDate,
+} from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../api/clock';
 import { useTally, type Party, type PlanRequest } from '../api/plans';
@@ -16,7 +23,7 @@ export function PlanMonth({ party, request }: { party: Party; request: PlanReque
   const { t } = useTranslation();
   const today = useToday();
   const min = request.startDate;
-  const max = laterOf(min, request.lastDay ?? addDays(today, limits.planningDaysAhead));
+  const max = laterOf(min, request.lastDay ?? lastPlannableDay(today));
   const withinPlan = (date: IsoDate) => (date > max ? max : laterOf(date, min));
   const [day, setDay] = useState(withinPlan(today));
 

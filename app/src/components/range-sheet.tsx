@@ -1,4 +1,4 @@
-import { addDays, inMealOrder, limits, type IsoDate, type Meal } from '@tiffin/core';
+import { inMealOrder, lastPlannableDay, type IsoDate, type Meal } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../api/clock';
 import type { ApiMutation } from '../api/mutations';
@@ -83,7 +83,7 @@ export function RangeSheet({
       <Calendar
         today={today}
         min={today}
-        max={lastDay ?? addDays(today, limits.planningDaysAhead)}
+        max={lastDay ?? lastPlannableDay(today)}
         selected={range}
         onPick={(date) => setRange(extendRange(range, date))}
       />

@@ -1,7 +1,7 @@
 import { mealStates, type MealState } from '@tiffin/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type PlanRequest, type Tally } from '../api/plans';
+import type { PlanRequest, Tally } from '../api/plans';
 import { formatDate, formatRange } from '../i18n/format';
 import { useTranslation } from '../i18n/i18n';
 import { IconButton } from '../ui/button';

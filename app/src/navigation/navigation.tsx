@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { useAccountSync } from '../api/account';
+import { useAccountSync } from '../api/account-sync';
 import { useService } from '../api/service';
 import { ownerSession } from '../api/sessions';
 import { useTranslation } from '../i18n/i18n';

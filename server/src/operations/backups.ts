@@ -6,7 +6,6 @@ import {
   fsyncSync,
   mkdirSync,
   openSync,
-  readdirSync,
   renameSync,
   rmSync,
   writeFileSync,
@@ -18,6 +17,7 @@ import { isInUse } from '../db/sqlite';
 import { keysFile, readKeys, saveKeys } from '../keys';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
+import { backupFile, replacedFolder } from './backup-names';
 
 // A backup is a SQLite file: the whole database, and one more table that holds the keys.
 
@@ -83,6 +83,10 @@ export function backup(settings: Settings, file: string): void {
   });
 }
 
+export function backupBeforeMigration(settings: Settings, now: number): void {
+  if (!settings.databaseUrl) backup(settings, backupFile(settings, 'before-migration', now));
+}
+
 /** Checks a copy of a backup, and takes the keys out of it. */
 function takeKeys(copy: string, name: string): string {
   try {
@@ -103,8 +107,6 @@ function takeKeys(copy: string, name: string): string {
   }
 }
 
-const stamp = (now: number): string => new Date(now).toISOString().replaceAll(':', '_');
-
 /** Gives the folder that keeps what was replaced, if anything was. */
 export function restore(settings: Settings, file: string, now: number): string | undefined {
   const { dataDir } = settings;
@@ -115,7 +117,7 @@ export function restore(settings: Settings, file: string, now: number): string |
   const replaced = [target, `${target}-wal`, `${target}-shm`, keysFile(dataDir)].filter((path) =>
     existsSync(path),
   );
-  const keptIn = join(dataDir, `replaced-${stamp(now)}`);
+  const keptIn = replacedFolder(settings, now);
   const draft = `${target}.restoring`;
   drafting(draft, () => {
     copyFileSync(file, draft);
@@ -126,30 +128,4 @@ export function restore(settings: Settings, file: string, now: number): string |
     moveDurably(draft, target);
   });
   return replaced.length > 0 ? keptIn : undefined;
-}
-
-const folder = (settings: Settings): string => join(settings.dataDir, 'backups');
-
-export const backupFile = (
-  settings: Settings,
-  kind: 'daily' | 'before-migration',
-  now: number,
-): string => join(folder(settings), `${kind}-${stamp(now)}.db`);
-
-export function backupBeforeMigration(settings: Settings, now: number): void {
-  if (!settings.databaseUrl) backup(settings, backupFile(settings, 'before-migration', now));
-}
-
-/** Newest first. */
-export function dailyBackups(settings: Settings): { file: string; at: number }[] {
-  const names = existsSync(folder(settings)) ? readdirSync(folder(settings)) : [];
-  return names
-    .sort()
-    .reverse()
-    .flatMap((name) => {
-      const time = /^daily-(.+Z)\.db$/.exec(name)?.[1];
-      return time
-        ? [{ file: join(folder(settings), name), at: Date.parse(time.replaceAll('_', ':')) }]
-        : [];
-    });
 }

@@ -1,6 +1,7 @@
 import { dayMs, hourMs } from '@tiffin/core';
 import { newCity } from '../../test/jest';
-import { backup, dailyBackups } from './backups';
+import { dailyBackups } from './backup-names';
+import { backup } from './backups';
 import { backUpIfDue } from './daily-backup';
 import { serviceStatus } from './status';
 

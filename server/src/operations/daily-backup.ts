@@ -1,7 +1,7 @@
 import { dayMs } from '@tiffin/core';
 import { rmSync } from 'node:fs';
 import type { Context } from '../context';
-import { backupFile, dailyBackups } from './backups';
+import { backupFile, dailyBackups } from './backup-names';
 
 /** Takes a backup when the last is a day old, and only then prunes the oldest. */
 export async function backUpIfDue(

@@ -2,7 +2,7 @@ import { dayMs, minuteMs } from '@tiffin/core';
 import type { Context } from '../context';
 import { remaining } from '../features/limits/counters';
 import { budgets, everyone } from '../features/limits/policies';
-import { dailyBackups } from './backups';
+import { dailyBackups } from './backup-names';
 
 export interface Finding {
   ok: boolean;

@@ -1,4 +1,4 @@
-import { addDays, limits, type IsoDate } from '@tiffin/core';
+import { addDays, lastPlannableDay, type IsoDate } from '@tiffin/core';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../api/clock';
 import { formatDay } from '../../i18n/format';
@@ -38,7 +38,7 @@ export function DayPicker({ label, date, min, onChange }: Props): ReactNode {
           today={today}
           selected={date}
           min={min}
-          max={addDays(today, limits.planningDaysAhead)}
+          max={lastPlannableDay(today)}
           onPick={(picked) => {
             setChoosing(false);
             onChange(picked);

@@ -1,4 +1,4 @@
-import { type Slot } from '@tiffin/core';
+import type { Slot } from '@tiffin/core';
 import { withDue } from '@tiffin/core/sheet-changes';
 import { sheetsKey, type Delivery } from '../../api/cook-sheet';
 import { useApiMutation, type ApiMutation } from '../../api/mutations';
@@ -6,7 +6,7 @@ import { toastError } from '../../components/errors';
 import { useTranslation } from '../../i18n/i18n';
 import { showToast } from '../../ui/toast';
 import { customerName } from './customer-name';
-import { type LastLook } from './use-last-look';
+import type { LastLook } from './use-last-look';
 
 interface Skip extends Slot {
   delivery: Delivery;

@@ -11,7 +11,7 @@ import { Section, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Checkbox, Radio } from '../../ui/toggles';
 import { CodeScreen } from './code-screen';
-import { useSendKitchenCode } from './send-kitchen-code';
+import { useSendKitchenCode } from './use-send-kitchen-code';
 
 export function LostCodeScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useSelector } from '@tanstack/react-form';
 import { cleanText, days, limits, type Day, type Menu } from '@tiffin/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n/i18n';
 import { Badge } from '../../ui/badge';
@@ -8,7 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Tappable } from '../../ui/tappable';
 import { Text } from '../../ui/text';
 import { size, useTheme } from '../../ui/theme';
-import { type ListingForm } from './listing-values';
+import type { ListingForm } from './listing-values';
 
 const hasDishes = (menu: Menu, day: Day) =>
   menu.some((cell) => cell.day === day && cleanText(cell.text) !== '');

@@ -10,7 +10,7 @@ import { useTranslation } from '../../i18n/i18n';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
-import { useSendKitchenCode } from './send-kitchen-code';
+import { useSendKitchenCode } from './use-send-kitchen-code';
 
 export function VerifyPhoneScreen(): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import {
 } from '@tiffin/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { type Area } from '../../api/kitchens';
+import type { Area } from '../../api/kitchens';
 import { formatPhone } from '../../i18n/format';
 import { useTranslation } from '../../i18n/i18n';
 import { Card } from '../../ui/card';

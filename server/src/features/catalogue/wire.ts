@@ -1,7 +1,7 @@
-import { cutoffsSchema, diets } from '@tiffin/core';
+import { diets } from '@tiffin/core';
 import * as v from 'valibot';
 import { date, flag, integer, named, text } from '../../http/wire';
-import { listing } from '../listings/wire';
+import { cutoffs, listing } from '../listings/wire';
 
 const dish = v.optional(text);
 
@@ -23,8 +23,6 @@ const card = named(
 export type Card = v.InferOutput<typeof card>;
 
 export const cards = v.object({ date, kitchens: v.array(card) });
-
-export const cutoffs = named('Cutoffs', cutoffsSchema);
 
 export const kitchenDetail = named(
   'Kitchen',

@@ -1,42 +1,17 @@
-import { listingStatuses, type Cutoffs, type Language } from '@tiffin/core';
-import * as v from 'valibot';
+import type { Cutoffs, Language } from '@tiffin/core';
 import type { Context } from '../../context';
 import { toFlag } from '../../db/tables';
-import { flag, named, optionalText, text } from '../../http/wire';
 import { notFound } from '../../refusal';
 import { isListed } from '../catalogue/listed';
 import { touchCatalogue } from '../catalogue/version';
-import { cutoffs } from '../catalogue/wire';
 import { forgetClaims } from '../limits/idempotency';
 import { signOutOwners } from '../manage/owner-sessions';
 import { closeKitchensRequests } from '../requests/close-all';
 import { cutoffsOf, updateKitchen, withKitchen } from './kitchens';
 import { versionsOf, withdrawRevision } from './revisions';
-import { listing } from './wire';
+import type { ManagedKitchen } from './wire';
 
-export const managedKitchen = named(
-  'ManagedKitchen',
-  v.object({
-    id: text,
-    revisionId: text,
-    status: v.picklist(listingStatuses),
-    reviewNote: optionalText,
-    listing,
-    live: v.nullable(listing),
-    listed: flag,
-    hiddenNote: optionalText,
-    paused: flag,
-    full: flag,
-    cutoffs,
-    phone: v.pipe(text, v.description('The number that opens the kitchen')),
-    phoneVerified: flag,
-  }),
-);
-
-export async function kitchenForOwner(
-  ctx: Context,
-  id: string,
-): Promise<v.InferOutput<typeof managedKitchen>> {
+export async function kitchenForOwner(ctx: Context, id: string): Promise<ManagedKitchen> {
   const kitchen = await ctx.db
     .selectFrom('kitchens')
     .selectAll()

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { route } from '../../http/route';
 import { flag, text } from '../../http/wire';
 import { parseOrRefuse } from '../../refusal';
-import { cutoffs } from '../catalogue/wire';
-import { changeSettings, kitchenForOwner, managedKitchen, removeKitchen } from './owner';
+import { changeSettings, kitchenForOwner, removeKitchen } from './owner';
 import { editListing, submitListing, withdrawEdit } from './submit';
+import { cutoffs, managedKitchen } from './wire';
 
 export const listingRoutes = [
   route(

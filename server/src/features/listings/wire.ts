@@ -1,6 +1,6 @@
-import { days, diets } from '@tiffin/core';
+import { cutoffsSchema, days, diets, listingStatuses } from '@tiffin/core';
 import * as v from 'valibot';
-import { integer, meal, named, text } from '../../http/wire';
+import { flag, integer, meal, named, optionalText, text } from '../../http/wire';
 
 export const listing = named(
   'Listing',
@@ -16,3 +16,25 @@ export const listing = named(
     fssaiNumber: v.optional(text),
   }),
 );
+
+export const cutoffs = named('Cutoffs', cutoffsSchema);
+
+export const managedKitchen = named(
+  'ManagedKitchen',
+  v.object({
+    id: text,
+    revisionId: text,
+    status: v.picklist(listingStatuses),
+    reviewNote: optionalText,
+    listing,
+    live: v.nullable(listing),
+    listed: flag,
+    hiddenNote: optionalText,
+    paused: flag,
+    full: flag,
+    cutoffs,
+    phone: v.pipe(text, v.description('The number that opens the kitchen')),
+    phoneVerified: flag,
+  }),
+);
+export type ManagedKitchen = v.InferOutput<typeof managedKitchen>;

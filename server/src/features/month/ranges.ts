@@ -1,8 +1,8 @@
-import { addDays, laterOf, limits, type IsoDate, type SlotRange } from '@tiffin/core';
+import { lastPlannableDay, laterOf, type IsoDate, type SlotRange } from '@tiffin/core';
 import { invalid, Refusal } from '../../refusal';
 
 export function checkNotTooFar(field: string, date: IsoDate, today: IsoDate): void {
-  if (date > addDays(today, limits.planningDaysAhead)) throw invalid(field, 'date_too_far');
+  if (date > lastPlannableDay(today)) throw invalid(field, 'date_too_far');
 }
 
 /** The part of a range from today on. The past never changes. */

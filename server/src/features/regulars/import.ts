@@ -4,7 +4,7 @@ import { today, type Context } from '../../context';
 import { flag, integer, meal, named, optionalText, text } from '../../http/wire';
 import { Refusal } from '../../refusal';
 import { withKitchen } from '../listings/kitchens';
-import { areasServed, checkRoomFor, identityOf, newPlan, runningRegulars } from './regulars';
+import { areasServed, checkRoomFor, identityOf, newPlan, runningRegulars } from './notebook';
 
 const row = v.object({
   name: text,

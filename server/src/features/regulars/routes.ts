@@ -2,7 +2,8 @@ import { dateField, regularFields } from '@tiffin/core';
 import * as v from 'valibot';
 import { route } from '../../http/route';
 import { flag, text } from '../../http/wire';
-import { requestView as answer, viewRequest } from '../requests/views';
+import { viewRequest } from '../requests/views';
+import { requestView as answer } from '../requests/wire';
 import { importRegulars, importResult } from './import';
 import { addRegular, deleteRegular, editRegular } from './regulars';
 

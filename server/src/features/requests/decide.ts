@@ -1,10 +1,10 @@
-import { addDays, firstSlotOf, laterOf, statusOn, type IsoDate } from '@tiffin/core';
+import { firstSlotOf, statusOn, type IsoDate } from '@tiffin/core';
 import { today, type Context } from '../../context';
 import type { Trx } from '../../db/database';
 import { Refusal } from '../../refusal';
 import { cutoffsOf, type Kitchen } from '../listings/kitchens';
 import { smsDate, tellDiner } from '../notices/notices';
-import { handOver, startingOn } from './hand-over';
+import { takeOver } from './change';
 import { move } from './moves';
 import { findRequest, mealsOf, withRequest, type Party, type RequestRow } from './rows';
 
@@ -51,21 +51,6 @@ async function beginPlan(
     firstMeal: first.meal,
   });
   return first.date;
-}
-
-async function takeOver(
-  ctx: Context,
-  trx: Trx,
-  change: RequestRow,
-  old: RequestRow,
-): Promise<IsoDate> {
-  const startDate = laterOf(addDays(today(ctx), 1), old.startDate);
-  await handOver(ctx, trx, old, { id: change.id, meals: mealsOf(change), startDate });
-  await move(ctx, trx, change.id, 'pending', {
-    ...startingOn(startDate),
-    addressNotes: old.addressNotes,
-  });
-  return startDate;
 }
 
 export const acceptRequest = (ctx: Context, owner: Party, id: string): Promise<void> =>

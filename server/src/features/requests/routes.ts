@@ -4,17 +4,13 @@ import { route } from '../../http/route';
 import { pageQuery } from '../../http/wire';
 import { liveKitchen } from '../catalogue/catalogue';
 import { kitchenDetail } from '../catalogue/wire';
+import { proposeChange } from './change';
 import { acceptRequest, cancelRequest, declineRequest } from './decide';
 import { findRequest } from './rows';
 import { editAddress, endPlan } from './running';
-import { proposeChange, sendRequest } from './send';
-import {
-  listRequests,
-  requestGroups,
-  requestPage,
-  requestView as answer,
-  viewRequest,
-} from './views';
+import { sendRequest } from './send';
+import { listRequests, requestGroups, viewRequest } from './views';
+import { requestPage, requestView as answer } from './wire';
 
 export const requestRoutes = [
   route(

@@ -10,8 +10,9 @@ import { lockKitchen, type Kitchen } from '../listings/kitchens';
 export type RequestRow = Selectable<Tables['requests']>;
 export type RequestChanges = Updateable<Tables['requests']>;
 
+export type DinerParty = Pick<Diner, 'kind' | 'user'>;
 /** Either side of a request. */
-export type Party = Pick<Diner, 'kind' | 'user'> | Pick<Owner, 'kind' | 'kitchenId'>;
+export type Party = DinerParty | Pick<Owner, 'kind' | 'kitchenId'>;
 
 export const mealsOf = (row: { meals: string }): Meal[] => inMealOrder(row.meals.split(','));
 
