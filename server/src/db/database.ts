@@ -1,4 +1,4 @@
-import { Kysely, SqliteAdapter, type Transaction } from 'kysely';
+import { Kysely, SqliteAdapter, type SelectQueryBuilder, type Transaction } from 'kysely';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { faultOf } from './faults';
@@ -37,10 +37,18 @@ export async function patiently<T>(work: () => Promise<T>): Promise<T> {
   }
 }
 
+const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof SqliteAdapter;
+
 /** Every write goes through here. `work` may run again, so it must touch nothing but `trx`. */
 export const transact = <T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<T> =>
   patiently(() =>
-    db.getExecutor().adapter instanceof SqliteAdapter
+    isSqlite(db)
       ? commitInGroup(db, work)
       : db.transaction().execute(work),
   );
+
+/** Keeps other writers from the rows until the transaction ends. On SQLite, `transact` already does. */
+export const holding = <Table extends keyof Tables, Row>(
+  trx: Db,
+  query: SelectQueryBuilder<Tables, Table, Row>,
+): typeof query => (isSqlite(trx) ? query : query.forNoKeyUpdate());

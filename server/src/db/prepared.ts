@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
 import { stateFor } from '../state-for';
 import type { Db } from './database';
 
@@ -6,13 +6,13 @@ class Placeholder {
   constructor(readonly name: string) {}
 }
 
-/**
- * A query that is built once, for the busiest routes: building one costs more than running it.
- * `build` gets placeholders. It may branch on whether a value is undefined, and on nothing else.
- */
-export function prepared<Values extends object, Row>(
-  build: (db: Db, values: Values) => Compilable<Row>,
-): (db: Db, values: Values) => Promise<Row[]> {
+type Build<Values, Row> = (db: Db, values: Values) => Compilable<Row>;
+type Run<Values, Result> = (db: Db, values: Values) => Promise<Result>;
+
+function builtOnce<Values extends object, Row, Result>(
+  build: Build<Values, Row>,
+  read: (result: QueryResult<Row>) => Result,
+): Run<Values, Result> {
   const queriesOf = stateFor(() => new Map<string, CompiledQuery<Row>>());
   return async (db, values) => {
     const given = values as Record<string, unknown>;
@@ -27,6 +27,19 @@ export function prepared<Values extends object, Row>(
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? given[value.name] : value,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return read(await db.executeQuery<Row>({ ...query, parameters }));
   };
 }
+
+/**
+ * A query that is built once, for the busiest routes: building one costs more than running it.
+ * `build` gets placeholders. It may branch on whether a value is undefined, and on nothing else.
+ */
+export const prepared = <Values extends object, Row>(
+  build: Build<Values, Row>,
+): Run<Values, Row[]> => builtOnce(build, ({ rows }) => rows);
+
+/** The same for a write. Gives whether it changed a row, which is cheaper than `returning`. */
+export const preparedWrite = <Values extends object>(
+  build: Build<Values, unknown>,
+): Run<Values, boolean> => builtOnce(build, ({ numAffectedRows }) => Boolean(numAffectedRows));

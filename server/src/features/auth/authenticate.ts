@@ -35,12 +35,12 @@ async function findDiner(db: Db, sessionId: string): Promise<Diner | undefined> 
   );
 }
 
+const readOwnerSession = prepared((db, { sessionId }: { sessionId: string }) =>
+  db.selectFrom('ownerSessions').select('kitchenId').where('id', '=', sessionId),
+);
+
 async function findOwner(db: Db, sessionId: string): Promise<Owner | undefined> {
-  const row = await db
-    .selectFrom('ownerSessions')
-    .select('kitchenId')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
+  const [row] = await readOwnerSession(db, { sessionId });
   return row && { kind: 'owner', sessionId, kitchenId: row.kitchenId };
 }
 

@@ -5,8 +5,18 @@ import { named, text } from '../../http/wire';
 import { areasAnswer, browseAnswer, kitchenAnswer } from './catalogue';
 import { cards, kitchenDetail } from './wire';
 
-const blank = v.literal('');
-const area = v.union([idField, blank]);
+// A form sends a blank for a filter that is not set.
+const filterQuery = v.object({
+  area: v.optional(
+    v.pipe(
+      v.union([text, v.array(text)]),
+      v.transform((given) => (Array.isArray(given) ? given : [given]).filter(Boolean)),
+      v.array(idField),
+      v.maxLength(limits.areasPerKitchen, 'too_long'),
+    ),
+  ),
+  diet: v.optional(v.picklist([...diets, ''])),
+});
 
 export const catalogueRoutes = [
   route(
@@ -23,17 +33,11 @@ export const catalogueRoutes = [
     {
       summary: 'Listed kitchens that serve any of the areas',
       access: 'anyone',
-      query: v.object({
-        area: v.optional(
-          v.union([area, v.pipe(v.array(area), v.maxLength(limits.areasPerKitchen, 'too_long'))]),
-        ),
-        diet: v.optional(v.union([v.picklist(diets), blank])),
-      }),
+      query: filterQuery,
       answer: cards,
     },
     (ctx, { query: { area = [], diet } }) =>
-      browseAnswer(ctx, {
-        areaIds: [area].flat().filter(Boolean),
+      browseAnswer(ctx, { areaIds: area,
         diet: diet === '' ? undefined : diet,
       }),
   ),

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@tiffin/core';
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { prepared, preparedWrite } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { Refusal } from '../../refusal';
 import type { Policy } from './policies';
@@ -24,12 +24,11 @@ const lastTurn = prepared((db, { key }: { key: string }) => latest(db, key));
 const earlierCounted = prepared((db, { key, skip }: { key: string; skip: number }) =>
   latest(db, key).where('counted', '=', 1).offset(skip),
 );
-const takeTurn = prepared((db, row: Tables['attempts']) =>
+const takeTurn = preparedWrite((db, row: Tables['attempts']) =>
   db
     .insertInto('attempts')
     .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(['key', 'turn']),
+    .onConflict((conflict) => conflict.doNothing()),
 );
 
 /** The time of the `nth` most recent attempt that counts. */
@@ -65,14 +64,8 @@ async function count(
     const [last] = await lastTurn(trx, { key });
     const waitMs = last ? (await opensAt(trx, policy, key)) - now : 0;
     if (waitMs > 0) return { waitMs };
-    const [attempt] = await takeTurn(trx, {
-      key,
-      turn: (last?.turn ?? 0) + 1,
-      at: now,
-      counted: 1,
-      expiresAt: now + keptMs,
-    });
-    if (attempt) return attempt;
+    const attempt = { key, turn: (last?.turn ?? 0) + 1 };
+    if (await takeTurn(trx, { at: now, counted: 1, expiresAt: now + keptMs, ...attempt })) return attempt;
   }
 }
 

@@ -2,10 +2,10 @@ import { hourMs } from '@tiffin/core';
 import type { Context } from '../../context';
 import type { Trx } from '../../db/database';
 import { newId } from '../../db/ids';
-import { prepared } from '../../db/prepared';
+import { preparedWrite } from '../../db/prepared';
 import { keyedHash } from '../../keys';
 
-const claim = prepared(
+const claim = preparedWrite(
   (
     db,
     { hash, now, ...row }: { hash: string; now: number; createdId: string; expiresAt: number },
@@ -15,8 +15,7 @@ const claim = prepared(
       .values({ hash, ...row })
       .onConflict((conflict) =>
         conflict.column('hash').doUpdateSet(row).where('idempotencyKeys.expiresAt', '<=', now),
-      )
-      .returning('hash'),
+      ),
 );
 
 /**
@@ -32,7 +31,7 @@ export async function claimId(
   const id = newId();
   if (!key) return { id, replayed: false };
   const hash = keyedHash(ctx.keys, 'idempotency', key, JSON.stringify(call)).toString('base64url');
-  const [claimed] = await claim(trx, {
+  const claimed = await claim(trx, {
     hash,
     now: ctx.now(),
     createdId: id,

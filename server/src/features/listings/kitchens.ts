@@ -1,7 +1,7 @@
 import type { Cutoffs } from '@tiffin/core';
 import type { Selectable, Updateable } from 'kysely';
 import type { Context } from '../../context';
-import { transact, type Db, type Trx } from '../../db/database';
+import { holding, transact, type Db, type Trx } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { prepared } from '../../db/prepared';
 import { notFound } from '../../refusal';
@@ -11,23 +11,16 @@ export type Kitchen = Selectable<Tables['kitchens']>;
 export const cutoffsOf = (kitchen: Pick<Kitchen, 'cutoffs'>): Cutoffs =>
   JSON.parse(kitchen.cutoffs) as Cutoffs;
 
+const withId = (db: Db, id: string) => db.selectFrom('kitchens').selectAll().where('id', '=', id);
+
 export const findKitchen = (db: Db, id: string): Promise<Kitchen> =>
-  db.selectFrom('kitchens').selectAll().where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  withId(db, id).executeTakeFirstOrThrow(notFound);
 
-const touch = prepared((db, { id }: { id: string }) =>
-  db
-    .updateTable('kitchens')
-    .set((eb) => ({ updatedAt: eb.ref('updatedAt') }))
-    .where('id', '=', id)
-    .returningAll(),
-);
+const hold = prepared((trx, { id }: { id: string }) => holding(trx, withId(trx, id)));
 
-/**
- * Holds the kitchen's row until the transaction ends, by an update that changes nothing. Every
- * write to a kitchen or its plans starts here, so they take turns on either engine.
- */
+/** Every write to a kitchen or its plans starts here, so they take turns on either engine. */
 export async function lockKitchen(trx: Trx, id: string): Promise<Kitchen> {
-  const [kitchen] = await touch(trx, { id });
+  const [kitchen] = await hold(trx, { id });
   if (!kitchen) throw notFound();
   return kitchen;
 }

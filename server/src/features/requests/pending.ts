@@ -9,7 +9,7 @@ import {
 import type { Insertable } from 'kysely';
 import type { Context } from '../../context';
 import type { Trx } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { preparedWrite } from '../../db/prepared';
 import type { Tables } from '../../db/tables';
 import { invalid, Refusal } from '../../refusal';
 import type { Kitchen } from '../listings/kitchens';
@@ -41,12 +41,11 @@ export function priced(
 }
 
 /** The unique indexes refuse a second open request, and a second proposed change. */
-const insertOnce = prepared((db, row: Insertable<Tables['requests']>) =>
+const insertOnce = preparedWrite((db, row: Insertable<Tables['requests']>) =>
   db
     .insertInto('requests')
     .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
+    .onConflict((conflict) => conflict.doNothing()),
 );
 
 export async function insertPending(
@@ -55,7 +54,7 @@ export async function insertPending(
   kitchen: Kitchen,
   request: Omit<Insertable<Tables['requests']>, 'kitchenId' | 'status' | 'createdAt' | 'updatedAt'>,
 ): Promise<void> {
-  const [inserted] = await insertOnce(trx, {
+  const inserted = await insertOnce(trx, {
     ...request,
     kitchenId: kitchen.id,
     status: 'pending',

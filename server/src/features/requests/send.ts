@@ -1,7 +1,7 @@
 import { isAllowedStart, mondayOf, statusOn, type IsoDate } from '@tiffin/core';
 import { today, type Context } from '../../context';
 import type { Trx } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { prepared, preparedWrite } from '../../db/prepared';
 import { invalid, Refusal } from '../../refusal';
 import { liveKitchen } from '../catalogue/catalogue';
 import { claimId } from '../limits/idempotency';
@@ -27,7 +27,7 @@ const earlierRequests = prepared(
       .where('kitchenId', '=', kitchenId),
 );
 
-const countDemand = prepared((db, cell: { week: IsoDate; areaId: string }) =>
+const countDemand = preparedWrite((db, cell: { week: IsoDate; areaId: string }) =>
   db
     .insertInto('demand')
     .values({ ...cell, requests: 1 })
