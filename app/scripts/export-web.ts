@@ -10,7 +10,7 @@ import { writeStill } from './still';
 
 async function precompress(folder: string) {
   const names = await readdir(folder, { recursive: true });
-  const texts = names.filter((name) => /\.(js|svg|webmanifest)$/.test(name));
+  const texts = names.filter((name) => /\.(html|js|svg|webmanifest)$/.test(name));
   await Promise.all(
     texts.map(async (name) => {
       const file = path.join(folder, name);

@@ -19,7 +19,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
     loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: (logger) => logger,
-    // Routes parse with valibot, so Fastify's own compilers need never load.
+    // Routes bring their own parser and serialiser, so Fastify's compilers need never load.
     schemaController: { compilersFactory: { buildValidator: unused, buildSerializer: unused } },
     bodyLimit: 256 * 1024,
     requestTimeout: 30_000,

@@ -41,11 +41,7 @@ const isSqlite = (db: Db): boolean => db.getExecutor().adapter instanceof Sqlite
 
 /** Every write goes through here. `work` may run again, so it must touch nothing but `trx`. */
 export const transact = <T>(db: Db, work: (trx: Trx) => Promise<T>): Promise<T> =>
-  patiently(() =>
-    isSqlite(db)
-      ? commitInGroup(db, work)
-      : db.transaction().execute(work),
-  );
+  patiently(() => (isSqlite(db) ? commitInGroup(db, work) : db.transaction().execute(work)));
 
 /** Keeps other writers from the rows until the transaction ends. On SQLite, `transact` already does. */
 export const holding = <Table extends keyof Tables, Row>(

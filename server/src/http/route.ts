@@ -1,7 +1,7 @@
-import * as v from 'valibot';
+import type * as v from 'valibot';
 import type { Context } from '../context';
 import { parseOrRefuse } from '../refusal';
-import { Download, Stored } from './answers';
+import type { Stored } from './answers';
 
 export interface Diner {
   kind: 'diner';
@@ -66,7 +66,7 @@ interface Contract<A = Access, Query = Schema, Body = Schema, Answer = Schema> {
 export interface Route extends Contract {
   method: Method;
   path: string;
-  run: (ctx: Context, call: Call) => Promise<unknown>;
+  run: (ctx: Context, call: Call) => unknown;
 }
 
 type Handled<Answer> = Answer extends Schema ? v.InferInput<Answer> | Stored : unknown;
@@ -85,21 +85,18 @@ export function route<
   ) => Promise<Handled<Answer>> | Handled<Answer>,
 ): Route {
   const [method, path] = endpoint.split(' ') as [Method, string];
-  const { query, body, answer } = contract;
+  const { query, body } = contract;
   return {
     ...contract,
     method,
     path,
-    async run(ctx, call) {
+    run(ctx, call) {
       const parsed = {
         ...call,
         query: query && parseOrRefuse(query, call.query),
         body: body && parseOrRefuse(body, call.body ?? {}),
       };
-      const result = await handle(ctx, parsed as Parameters<typeof handle>[1]);
-      if (result instanceof Stored || result instanceof Download) return result;
-      // Parsing drops whatever the schema does not declare.
-      return answer && v.parse(answer, result);
+      return handle(ctx, parsed as Parameters<typeof handle>[1]);
     },
   };
 }

@@ -7,6 +7,7 @@ import { notFound } from '../refusal';
 import { Download, Stored } from './answers';
 import { successStatus, type Access, type Callers, type Route } from './route';
 import { sendStored } from './send-stored';
+import type { Serialiser } from './serialiser';
 
 export type Authenticate = (
   ctx: Context,
@@ -15,6 +16,8 @@ export type Authenticate = (
 ) => Promise<Callers[Access]>;
 
 const privateHeaders = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
+const tokenIn = (authorization = ''): string => /^Bearer (.+)$/i.exec(authorization)?.[1] ?? '';
 
 /** Guard, then schema, then use case, for each route. */
 export function serveRoutes(
@@ -28,6 +31,7 @@ export function serveRoutes(
     const isPrivateRead = route.method === 'GET' && access !== 'anyone';
     const hasId = route.path.includes(':id');
     const isKitchenPath = route.path.startsWith('/kitchens/:id');
+    let serialise: Serialiser | undefined;
     app.route<{ Params: { id: string }; Headers: { 'idempotency-key'?: string } }>({
       method: route.method,
       url: route.path,
@@ -40,8 +44,10 @@ export function serveRoutes(
         } = request;
         // Reads that take each step together keep the processor's caches warm: a tenth faster.
         if (isPrivateRead) await endOfTurn();
-        const token = /^Bearer (.+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
-        const caller = access === 'anyone' ? null : await authenticate(ctx, access, token);
+        const caller =
+          access === 'anyone'
+            ? null
+            : await authenticate(ctx, access, tokenIn(headers.authorization));
         if (hasId && !v.is(idField, id)) throw notFound();
         if (isKitchenPath && caller?.kind === 'owner' && caller.kitchenId !== id) throw notFound();
 
@@ -55,11 +61,17 @@ export function serveRoutes(
         });
         if (answer instanceof Stored) return sendStored(answer, reply);
         reply.code(successStatus(route)).headers(privateHeaders);
-        if (!(answer instanceof Download)) return answer;
-        reply
-          .type(`${route.file ?? ''}; charset=utf-8`)
-          .header('content-disposition', `attachment; filename="${answer.fileName}"`);
-        return answer.content;
+        if (answer instanceof Download) {
+          reply
+            .type(`${route.file ?? ''}; charset=utf-8`)
+            .header('content-disposition', `attachment; filename="${answer.fileName}"`);
+          return answer.content;
+        }
+        if (!route.answer) return;
+        // On first use, since compiling every route's would slow the start.
+        serialise ??= (await import('./serialiser')).serialiserFor(route.answer);
+        reply.type('application/json; charset=utf-8');
+        return serialise(answer);
       },
     });
   }

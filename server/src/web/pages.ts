@@ -10,9 +10,11 @@ import { aboutService } from '../features/service/about';
 import { Stored } from '../http/answers';
 import { withLinkPreview } from './link-preview';
 
-/** The web build holds the app bundled for Node, from app/src/still.tsx. It loads on first use. */
+/** In the web build: the app bundled for Node, from app/src/still.tsx. It loads on first use. */
+export const stillFile = 'still.cjs';
+
 function drawStill(root: string, scene: object): Promise<string> {
-  const file = join(root, 'still.cjs');
+  const file = join(root, stillFile);
   const app = createRequire(file)(file) as { drawStill: (scene: object) => Promise<string> };
   return app.drawStill(scene);
 }

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { sendStored } from '../http/send-stored';
 import { notFound, Refusal } from '../refusal';
 import { routes } from '../routes';
-import { firstPage } from './pages';
+import { firstPage, stillFile } from './pages';
 
 const apiRoots = new Set(routes.map(({ path }) => path.split('/')[1]));
 
@@ -56,7 +56,7 @@ export async function serveWeb(
   }
 
   app.get<{ Params: { '*': string } }>('/*', ({ params: { '*': path } }, reply) => {
-    if (apiRoots.has(path.split('/')[0])) throw notFound();
+    if (apiRoots.has(path.split('/')[0]) || path.endsWith(stillFile)) throw notFound();
     // Files under _expo have their hash in their name.
     reply.header(
       'cache-control',

@@ -37,8 +37,9 @@ test.each([
   ['identity', null],
 ])('a client that accepts "%s" gets %s', async (accepted, encoding) => {
   const { city } = await withWeb();
-  const { headers } = await city.call('GET /', undefined, { 'accept-encoding': accepted });
+  const { headers, body } = await city.call('GET /', undefined, { 'accept-encoding': accepted });
   expect(headers.get('content-encoding')).toBe(encoding);
+  expect(body).toContain('Sample Rasoi');
 });
 
 test("the app's addresses get its page, and the API's and missing files get 404", async () => {
@@ -52,7 +53,7 @@ test("the app's addresses get its page, and the API's and missing files get 404"
     'br',
     'public, max-age=31536000, immutable',
   ]);
-  for (const path of ['/kitchens/a/b', '/_expo/gone.js']) {
+  for (const path of ['/kitchens/a/b', '/_expo/gone.js', '/still.cjs']) {
     const { status, headers } = await city.call(`GET ${path}`);
     expect([status, headers.get('cache-control')]).toEqual([404, 'no-store']);
   }

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context';
-import type { Stored } from '../../http/answers';
+import { Stored } from '../../http/answers';
 import { stateFor } from '../../state-for';
 import { catalogueEdition } from './version';
 
@@ -30,3 +30,10 @@ export function catalogueCache<T extends object>(
 
 // The extra kilobyte stands for the entry itself, so that small answers cannot pile up unseen.
 export const publicAnswer = catalogueCache<Stored>(12 * 2 ** 20, ({ size }) => size + 1024);
+
+export const publicJson = (
+  ctx: Context,
+  key: string,
+  build: () => Promise<unknown>,
+): Promise<Stored> =>
+  publicAnswer(ctx, key, async () => new Stored('application/json', JSON.stringify(await build())));

@@ -4,12 +4,12 @@ import type { Db } from '../../db/database';
 import { readPage } from '../../db/paging';
 import { prepared } from '../../db/prepared';
 import type { Flag } from '../../db/tables';
-import { Stored } from '../../http/answers';
+import type { Stored } from '../../http/answers';
 import { notFound } from '../../refusal';
 import { activeAreas } from '../areas/areas';
 import { cutoffsOf } from '../listings/kitchens';
 import { activeAreaIds, listingColumns, toListing } from '../listings/revisions';
-import { catalogueCache, publicAnswer } from './cache';
+import { catalogueCache, publicJson } from './cache';
 import { isListed, isListedOrPaused } from './listed';
 import type { Card, KitchenDetail } from './wire';
 
@@ -78,9 +78,6 @@ export const listedCards = (ctx: Context): Promise<Card[]> =>
     }
     return cards;
   });
-
-const publicJson = (ctx: Context, key: string, build: () => Promise<unknown>): Promise<Stored> =>
-  publicAnswer(ctx, key, async () => new Stored('application/json', JSON.stringify(await build())));
 
 export const browseAnswer = (ctx: Context, filter: KitchenFilter): Promise<Stored> =>
   publicJson(ctx, `browse ${filter.diet ?? ''} ${filter.areaIds.join()}`, async () => ({

@@ -37,9 +37,7 @@ export const catalogueRoutes = [
       answer: cards,
     },
     (ctx, { query: { area = [], diet } }) =>
-      browseAnswer(ctx, { areaIds: area,
-        diet: diet === '' ? undefined : diet,
-      }),
+      browseAnswer(ctx, { areaIds: area, diet: diet === '' ? undefined : diet }),
   ),
   route(
     'GET /kitchens/:id',

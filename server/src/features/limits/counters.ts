@@ -65,7 +65,8 @@ async function count(
     const waitMs = last ? (await opensAt(trx, policy, key)) - now : 0;
     if (waitMs > 0) return { waitMs };
     const attempt = { key, turn: (last?.turn ?? 0) + 1 };
-    if (await takeTurn(trx, { at: now, counted: 1, expiresAt: now + keptMs, ...attempt })) return attempt;
+    if (await takeTurn(trx, { at: now, counted: 1, expiresAt: now + keptMs, ...attempt }))
+      return attempt;
   }
 }
 
