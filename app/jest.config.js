@@ -6,6 +6,11 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/phone.ts'],
+  // These ship as ES modules, which jest 29 cannot load untransformed.
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?(react-native|react-navigation|expo)|standard-navigation|p-limit|yocto-queue)',
+    '/node_modules/@react-native/babel-preset/',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

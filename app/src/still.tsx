@@ -2,6 +2,7 @@
 import { ServerContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { Language } from '@tiffin/core';
+import pLimit from 'p-limit';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { Dimensions, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -45,8 +46,11 @@ const rules = `
 @media (prefers-color-scheme: dark) { :host { ${declare(dark)} } }
 [aria-disabled], [readonly] { opacity: 0.6; }`;
 
+const started = startI18n();
+
 async function draw(scene: Scene): Promise<string> {
   const { path, language, service, areas, kitchens, kitchen } = scene;
+  await started;
   await chooseLanguage(language);
   clockOffset.set(service.now - Date.now());
   queryClient.clear();
@@ -72,11 +76,8 @@ async function draw(scene: Scene): Promise<string> {
   return `<still-page lang="${language}"><template shadowrootmode="closed"><style>${style}</style>${markup}</template></still-page>`;
 }
 
-let last: Promise<unknown> = startI18n();
+// The app has one language and one cache.
+const inTurn = pLimit(1);
 
-/** The markup of a `<still-page>`. Calls take turns, since the app has one language and one cache. */
-export function drawStill(scene: Scene): Promise<string> {
-  const still = last.then(() => draw(scene));
-  last = still.catch(() => undefined);
-  return still;
-}
+/** The markup of a `<still-page>`. */
+export const drawStill = (scene: Scene): Promise<string> => inTurn(draw, scene);

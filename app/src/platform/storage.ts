@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 import type { KeyValue } from './key-value';
 
 /** Android cannot read back a value over 2 MB, and a character takes up to 3 bytes. */
@@ -17,14 +18,8 @@ function split(value: string): string[] {
   return [value.slice(0, end), ...split(value.slice(end))];
 }
 
-let lastTask: Promise<unknown> = Promise.resolve();
-
 /** Each operation takes two steps, which must not interleave with another's. */
-function inTurn<T>(task: () => Promise<T>): Promise<T> {
-  const result = lastTask.then(task, task);
-  lastTask = result;
-  return result;
-}
+const inTurn = pLimit(1);
 
 /** Holds values of any length: the key holds a count of parts, stored beside it. */
 export const storage: KeyValue = {

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -20,7 +21,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: it has a role, shows a press and works by keyboard. */
 export function Tappable({
   href,
-  role = href ? 'link' : 'button',
+  role = href && Platform.OS === 'web' ? 'link' : 'button',
   onPress,
   style,
   ...rest
@@ -29,7 +30,7 @@ export function Tappable({
     <Pressable
       role={role}
       onPress={(event) => {
-        if (href) event.preventDefault();
+        if (role === 'link') event.preventDefault();
         onPress();
       }}
       {...(role !== 'button' && !rest.disabled && pressOnSpace(onPress))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { Area } from '../../api/kitchens';
 import { toggled } from '../../components/choice-chips';
@@ -10,11 +10,12 @@ import { Segmented } from '../../ui/segmented';
 import { size } from '../../ui/theme';
 import { browseChoices, type BrowseChoices } from './browse-choices';
 
-export function BrowseFilters({
-  areas,
+/** Memoised, so that a keystroke in search draws no chip again. */
+export const BrowseFilters = memo(function BrowseFilters({
+  areas = [],
   choices,
 }: {
-  areas: readonly Area[];
+  areas: readonly Area[] | undefined;
   choices: BrowseChoices;
 }): ReactNode {
   const { t } = useTranslation();
@@ -51,4 +52,4 @@ export function BrowseFilters({
       </ScrollView>
     </Stack>
   );
-}
+});

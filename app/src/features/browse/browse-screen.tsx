@@ -61,7 +61,7 @@ export function BrowseScreen(): ReactNode {
       header={
         <>
           <SearchField label={t('browse.search')} value={search} onChangeText={setSearch} />
-          <BrowseFilters areas={areas ?? []} choices={choices} />
+          <BrowseFilters areas={areas} choices={choices} />
           {matches.length > 0 && (
             <Row wrap spread style={{ marginTop: -12, marginBottom: -8, rowGap: 0 }}>
               <Text preset="label" color="muted" aria-live="polite">
