@@ -1,46 +1,37 @@
 import type { Language } from '@tiffin/core';
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { today, type Context } from '../context';
+import type { Context } from '../context';
 import { activeAreas } from '../features/areas/areas';
 import { publicAnswer } from '../features/catalogue/cache';
-import { listedCards, liveKitchen } from '../features/catalogue/catalogue';
-import { aboutService } from '../features/service/about';
+import { liveKitchen } from '../features/catalogue/catalogue';
 import { Stored } from '../http/answers';
+import { Refusal } from '../refusal';
 import { withLinkPreview } from './link-preview';
+import { drawStill } from './stills';
 
-/** In the web build: the app bundled for Node, from app/src/still.tsx. It loads on first use. */
-export const stillFile = 'still.cjs';
-
-function drawStill(root: string, scene: object): Promise<string> {
-  const file = join(root, stillFile);
-  const app = createRequire(file)(file) as { drawStill: (scene: object) => Promise<string> };
-  return app.drawStill(scene);
-}
-
-/** The app's page with a still of its first screen: Browse, or the kitchen with this id. */
+/**
+ * The app's page for Browse, or for the kitchen with this id. With a language it has a still,
+ * unless too many are being drawn.
+ */
 export const firstPage = (
   ctx: Context,
   root: string,
-  language: Language,
-  id?: string,
+  id: string | undefined,
+  language?: Language,
 ): Promise<Stored> =>
-  publicAnswer(ctx, `page ${language} ${id ?? ''}`, async () => {
+  publicAnswer(ctx, `page ${language ?? ''} ${id ?? ''}`, async () => {
     const kitchen = id === undefined ? undefined : await liveKitchen(ctx.db, id);
-    const areas = await activeAreas(ctx.db);
-    const still = await drawStill(root, {
-      language,
-      service: aboutService(ctx),
-      areas: { areas },
-      ...(kitchen
-        ? { path: `/kitchen/${kitchen.id}`, kitchen }
-        : { path: '/', kitchens: { date: today(ctx), kitchens: await listedCards(ctx) } }),
-    });
+    const still = language ? await drawStill(ctx, root, language, kitchen) : '';
     const plain = await readFile(join(root, 'index.html'), 'utf8');
-    const page = kitchen ? withLinkPreview(plain, kitchen, areas, ctx.settings.publicUrl) : plain;
+    const page = kitchen
+      ? withLinkPreview(plain, kitchen, await activeAreas(ctx.db), ctx.settings.publicUrl)
+      : plain;
     return new Stored(
       'text/html',
       page.replace('<div id="root">', (appRoot) => still + appRoot),
     );
+  }).catch((error: unknown) => {
+    if (error instanceof Refusal && error.code === 'rate_limited') return firstPage(ctx, root, id);
+    throw error;
   });

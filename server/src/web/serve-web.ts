@@ -8,7 +8,8 @@ import type { Context } from '../context';
 import { sendStored } from '../http/send-stored';
 import { notFound, Refusal } from '../refusal';
 import { routes } from '../routes';
-import { firstPage, stillFile } from './pages';
+import { firstPage } from './pages';
+import { stillFile } from './stills';
 
 const apiRoots = new Set(routes.map(({ path }) => path.split('/')[1]));
 
@@ -45,7 +46,7 @@ export async function serveWeb(
       try {
         const { id } = request.params;
         if (!v.is(v.optional(idField), id)) throw notFound();
-        const page = await firstPage(ctx, root, language, id);
+        const page = await firstPage(ctx, root, id, language);
         return await sendStored(page, reply, 'accept-encoding, accept-language');
       } catch (err) {
         if (!(err instanceof Refusal)) ctx.log.error({ err }, 'first screen not drawn');

@@ -31,6 +31,19 @@ test("the first page is drawn in each visitor's language, and is never stale", a
   expect(await pageIn('en')).not.toContain('Sample Rasoi');
 });
 
+test('past ten stills in a second, a page keeps its preview and gets its still later', async () => {
+  const { city, kitchen } = await withWeb();
+  const open = async ({ id }, language) =>
+    (await city.call(`GET /kitchen/${id}`, undefined, { 'accept-language': language })).body;
+  const pages = [];
+  for (const each of [await city.listedKitchen(), await city.listedKitchen(), kitchen])
+    for (const language of ['en', 'hi', 'mr', 'bn']) pages.push(await open(each, language));
+  expect(pages.filter((page) => page.includes('<still-page'))).toHaveLength(10);
+  expect(pages.filter((page) => page.includes('og:title'))).toHaveLength(12);
+  city.clock.advance(1000);
+  expect(await open(kitchen, 'bn')).toContain('<still-page lang="bn"');
+});
+
 test.each([
   ['gzip, deflate, br', 'br'],
   ['br;q=0, GZIP', 'gzip'],
