@@ -44,6 +44,8 @@ function open(file: string): Sqlite.Database {
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = FAST');
   sqlite.pragma('temp_store = MEMORY');
+  // In KB, and half the driver's default: the system caches the file as well.
+  sqlite.pragma('cache_size = -8000');
   // A longer log lets a busy page be copied back once, not after every few commits.
   sqlite.pragma('wal_autocheckpoint = 8000');
   // Waiting here would stop the event loop, so `transact` waits instead.

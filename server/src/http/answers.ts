@@ -1,18 +1,14 @@
 import { createHash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { brotliCompress, brotliDecompress, constants, gzip } from 'node:zlib';
-import pLimit from 'p-limit';
+import { brotliCompressSync, brotliDecompressSync, constants, gzipSync } from 'node:zlib';
 
 export const encodings = ['br', 'gzip', 'identity'] as const;
 export type Encoding = (typeof encodings)[number];
 
-// Each compressor holds megabytes, and a change to the catalogue wants dozens at once.
-const twoAtATime = pLimit(2);
+// About as fast as making the JSON. Not on zlib's threads, each of which would keep megabytes.
 const params = { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 };
 
-/** Copies the result, which would otherwise hold on to a whole 16 KB block of zlib's. */
-const inZlib = async (work: () => Promise<Buffer>): Promise<Buffer> =>
-  Buffer.from(await twoAtATime(work));
+/** A small Buffer is a slice of a shared block, and would keep all of that block alive. */
+const ownCopy = (bytes: Buffer): Buffer => Buffer.from(new Uint8Array(bytes).buffer);
 
 /**
  * A public answer that is serialised, tagged and compressed once, however often it is sent. It is
@@ -23,23 +19,21 @@ export class Stored {
   readonly etag: string;
   /** In bytes, before compression. */
   readonly size: number;
-  readonly #bodies: { br: Promise<Buffer> } & Partial<Record<Encoding, Promise<Buffer>>>;
+  readonly #bodies: { br: Buffer } & Partial<Record<Encoding, Buffer>>;
 
   constructor(mediaType: string, text: string) {
     const bytes = Buffer.from(text);
     this.type = `${mediaType}; charset=utf-8`;
     this.etag = `W/"${createHash('sha1').update(bytes).digest('base64url')}"`;
     this.size = bytes.length;
-    this.#bodies = { br: inZlib(() => promisify(brotliCompress)(bytes, { params })) };
+    this.#bodies = { br: ownCopy(brotliCompressSync(bytes, { params })) };
   }
 
-  body(encoding: Encoding): Promise<Buffer> {
-    return (this.#bodies[encoding] ??= this.#bodies.br.then((br) =>
-      inZlib(async () => {
-        const bytes = await promisify(brotliDecompress)(br);
-        return encoding === 'gzip' ? promisify(gzip)(bytes) : bytes;
-      }),
-    ));
+  body(encoding: Encoding): Buffer {
+    const kept = this.#bodies[encoding];
+    if (kept) return kept;
+    const bytes = brotliDecompressSync(this.#bodies.br);
+    return (this.#bodies[encoding] = ownCopy(encoding === 'gzip' ? gzipSync(bytes) : bytes));
   }
 }
 

@@ -19,11 +19,11 @@ const encodingFor = new LRUCache<string, Encoding>({
 });
 
 /** Sets the reply's headers, and gives its body. `vary` names the headers that chose it. */
-export async function sendStored(
+export function sendStored(
   stored: Stored,
   reply: FastifyReply,
   vary = 'accept-encoding',
-): Promise<Buffer | undefined> {
+): Buffer | undefined {
   const { headers } = reply.request;
   reply.headers(publicHeaders).type(stored.type).header('etag', stored.etag).header('vary', vary);
   if (headers['if-none-match'] === stored.etag) return void reply.code(304);

@@ -47,7 +47,7 @@ export async function serveWeb(
         const { id } = request.params;
         if (!v.is(v.optional(idField), id)) throw notFound();
         const page = await firstPage(ctx, root, id, language);
-        return await sendStored(page, reply, 'accept-encoding, accept-language');
+        return sendStored(page, reply, 'accept-encoding, accept-language');
       } catch (err) {
         if (!(err instanceof Refusal)) ctx.log.error({ err }, 'first screen not drawn');
         // The app itself says what is wrong, or shows its stored copy.
