@@ -37,7 +37,7 @@ export function priced(
     throw invalid('meals', 'meals_mismatch');
   if ((choice.expectedMonthlyPrice ?? monthlyPrice) !== monthlyPrice)
     throw new Refusal('price_changed');
-  return { ...mealColumns(meals), monthlyPrice };
+  return { monthlyPrice, ...mealColumns(meals) };
 }
 
 /** The unique indexes refuse a second open request, and a second proposed change. */
@@ -55,11 +55,11 @@ export async function insertPending(
   request: Omit<Insertable<Tables['requests']>, 'kitchenId' | 'status' | 'createdAt' | 'updatedAt'>,
 ): Promise<void> {
   const inserted = await insertOnce(trx, {
-    ...request,
     kitchenId: kitchen.id,
     status: 'pending',
     createdAt: ctx.now(),
     updatedAt: ctx.now(),
+    ...request,
   });
   if (!inserted) throw new Refusal('duplicate_request');
   await tellCookOfRequest(ctx, trx, kitchen);
