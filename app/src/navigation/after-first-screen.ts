@@ -20,7 +20,12 @@ function whenDrawn(callback: () => void) {
       }),
     );
   }
-  const stop = queryClient.getQueryCache().subscribe(onChange);
+  const unsubscribe = queryClient.getQueryCache().subscribe(onChange);
+  function stop() {
+    unsubscribe();
+    // Outdates any check that is on its way.
+    changes += 1;
+  }
   onChange();
   return stop;
 }
